@@ -1,0 +1,6 @@
+const path = require("node:path");
+const config = require("expo/metro-config").getDefaultConfig(__dirname);
+
+config.watchFolders = [path.dirname(__dirname)];
+config.resolver.assetExts.push("wasm");
+module.exports = config;
