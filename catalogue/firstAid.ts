@@ -1,0 +1,72 @@
+import type { TextSection } from "@/lib/catalogueTypes";
+
+export const WHILE_WAITING_STEPS: string[] = [
+  "Don’t make them vomit.",
+  "Give nothing to eat or drink.",
+  "If they’re awake, have them spit out what’s left.",
+  "Stay with them, keep them talking and watch their breathing.",
+  "Keep a piece of the plant, and photograph it.",
+  "Note what was eaten, how much and when.",
+];
+
+export const FIRST_AID_SECTIONS: TextSection[] = [
+  {
+    heading: "Not breathing: start CPR",
+    paragraphs: ["If they don’t respond and aren’t breathing normally, act at once. Gasping is not normal breathing."],
+    listItems: [
+      "Call 999 on speaker. The call handler will talk you through it.",
+      "Lay them on their back. Put the heel of one hand on the centre of their chest, with your other hand on top.",
+      "Press down 5–6 cm, 100–120 times a minute. Keep going until help takes over or they breathe normally.",
+      "For a child, give 5 rescue breaths first, then 30 presses to every 2 breaths. Press a third of the chest’s depth, with one hand for a child or two fingers for a baby.",
+      "Send someone else for a defibrillator, and follow its instructions.",
+    ],
+  },
+  {
+    heading: "Unconscious but breathing: recovery position",
+    listItems: [
+      "Kneel beside them. Lay their nearer arm out at a right angle, and hold the back of their other hand against their nearer cheek.",
+      "Bend their far knee, and pull on it to roll them towards you, onto their side.",
+      "Tilt their head back and lift their chin to keep the airway open.",
+      "Call 999 and keep watching their breathing. If it stops or turns to gasps, start CPR.",
+    ],
+  },
+  {
+    heading: "Going to hospital",
+    listItems: [
+      "Anyone who may have swallowed, touched or breathed in something harmful needs 999 or A&E, even if they seem well. Symptoms can take hours or days.",
+      "Always call 999 if they are unconscious, have a fit or struggle to breathe.",
+      "Don’t drive yourself to A&E. Ask someone to take you, or call 999.",
+      "Bring a piece of the plant, any vomit in a container, and any medicines that they take.",
+    ],
+  },
+  {
+    heading: "Allergic reaction",
+    paragraphs: ["A swollen throat or tongue, wheezing or dizziness can mean anaphylaxis, which can kill."],
+    listItems: [
+      "Use their adrenaline pen at once, if they have one.",
+      "Call 999 and say “anaphylaxis”.",
+      "Lay them flat with their legs raised. They can sit up if it is hard to breathe, but must not stand or walk.",
+      "If they are no better after 5 minutes, use a second pen.",
+    ],
+  },
+  {
+    heading: "Sap on skin or in eyes",
+    paragraphs: ["Giant hogweed sap burns skin in daylight, and doesn’t hurt at first."],
+    listItems: [
+      "Wash the skin straight away with soap and cold water. Take off any clothes with sap on them, and wash them.",
+      "Cover the skin, keep it out of sunlight for at least 48 hours, and get medical advice.",
+      "For sap in an eye, rinse with clean water for 20 minutes, and go to A&E or call 999.",
+      "Don’t burst blisters. Call 111, or go to A&E if they are large or on the face, hands or genitals.",
+    ],
+  },
+  {
+    heading: "Pets",
+    listItems: [
+      "Ring a vet at once. Don’t wait for signs of illness.",
+      "If your pet collapses or has a fit, go straight to the vet.",
+      "Don’t make them vomit, and give no home remedies. Never give salt water.",
+      "Take a piece of the plant with you, if you can do so without touching its sap.",
+      "Animal PoisonLine is open 24 hours on 01202 509000. There is a charge.",
+    ],
+  },
+];
