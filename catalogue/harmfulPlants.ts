@@ -45,7 +45,7 @@ export const CHERRY_LAUREL: HazardousPlant = {
   name: "Cherry laurel",
   scientificName: "Prunus laurocerasus",
   severity: "harmful",
-  effects: "The leaves and kernels release cyanide, causing vomiting, dizziness and trouble breathing.",
+  effects: "The leaves and kernels release cyanide, which can cause vomiting, trouble breathing, fits and coma.",
 };
 
 export const COLTS_FOOT: HazardousPlant = {
@@ -77,7 +77,7 @@ export const DOGWOOD: HazardousPlant = {
   name: "Dogwood",
   scientificName: "Cornus sanguinea",
   severity: "harmful",
-  effects: "The berries can cause vomiting and diarrhoea.",
+  effects: "Can cause stomach pain, vomiting and diarrhoea. The leaves can raise a rash.",
 };
 
 export const DWARF_ELDER: HazardousPlant = {
@@ -109,7 +109,7 @@ export const HERB_PARIS: HazardousPlant = {
   name: "Herb-paris",
   scientificName: "Paris quadrifolia",
   severity: "harmful",
-  effects: "Causes vomiting, diarrhoea, headache and dizziness.",
+  effects: "Every part causes vomiting, diarrhoea and dizziness. Children are most at risk.",
 };
 
 export const HOGWEED: HazardousPlant = {
@@ -133,7 +133,7 @@ export const HORSE_CHESTNUT: HazardousPlant = {
   name: "Horse-chestnut",
   scientificName: "Aesculus hippocastanum",
   severity: "harmful",
-  effects: "Conkers cause stomach pain, vomiting and a sore throat, whether raw or cooked.",
+  effects: "Conkers cause stomach pain, vomiting and diarrhoea, whether raw or cooked.",
 };
 
 export const IVY: HazardousPlant = {
@@ -181,7 +181,7 @@ export const ROWAN: HazardousPlant = {
   name: "Rowan",
   scientificName: "Sorbus aucuparia",
   severity: "harmful",
-  effects: "The berries can cause stomach pain, vomiting and diarrhoea.",
+  effects: "The fresh berries can cause vomiting and diarrhoea and, in quantity, harm the kidneys.",
 };
 
 export const SCARLET_PIMPERNEL: HazardousPlant = {

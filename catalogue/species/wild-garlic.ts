@@ -61,7 +61,7 @@ export const WILD_GARLIC = defineSpecies({
     {
       ...MEADOW_SAFFRON,
       distinguishingFeatures:
-        "Meadow saffron has stiff, stalkless leaves wrapped in one tuft. Wild garlic has one soft leaf to each stalk.",
+        "Meadow saffron has thick, stalkless leaves wrapped in one tuft. Wild garlic has one soft leaf to each stalk.",
       differences: [
         {
           feature: "Leaf stalk",
@@ -71,7 +71,7 @@ export const WILD_GARLIC = defineSpecies({
         {
           feature: "Leaf texture",
           edibleTrait: "Soft, thin, dull beneath",
-          lookAlikeTrait: "Stiff, thick, glossy on both sides",
+          lookAlikeTrait: "Thick, stiff or rubbery, glossy on both sides",
         },
         {
           feature: "Flowers",
