@@ -12,12 +12,15 @@ export const WHILE_WAITING_STEPS: string[] = [
 export const FIRST_AID_SECTIONS: TextSection[] = [
   {
     heading: "Not breathing: start CPR",
-    paragraphs: ["If they don’t respond and aren’t breathing normally, act at once. Gasping is not normal breathing."],
+    paragraphs: [
+      "Call 999 as soon as someone doesn’t respond. If they aren’t breathing, or are only gasping, start CPR.",
+    ],
     listItems: [
-      "Call 999 on speaker. The call handler will talk you through it.",
+      "Put the phone on speaker. The 999 call handler will talk you through it.",
       "Lay them on their back. Put the heel of one hand on the centre of their chest, with your other hand on top.",
-      "Press down 5–6 cm, 100–120 times a minute. Keep going until help takes over or they breathe normally.",
-      "For a child, give 5 rescue breaths first, then 30 presses to every 2 breaths. Press a third of the chest’s depth, with one hand for a child or two fingers for a baby.",
+      "For an adult, press straight down 5–6 cm and release, 100–120 times a minute. Keep going until help takes over or they breathe normally.",
+      "For a child or baby, give 5 rescue breaths first: lift the chin, pinch the nose and blow into the mouth until the chest rises. For a baby, cover both mouth and nose with your mouth.",
+      "Then give the child or baby 30 presses to every 2 breaths, going a third of the chest’s depth. Use one hand for a child, and two thumbs or fingers for a baby.",
       "Send someone else for a defibrillator, and follow its instructions.",
     ],
   },
@@ -27,6 +30,7 @@ export const FIRST_AID_SECTIONS: TextSection[] = [
       "Kneel beside them. Lay their nearer arm out at a right angle, and hold the back of their other hand against their nearer cheek.",
       "Bend their far knee, and pull on it to roll them towards you, onto their side.",
       "Tilt their head back and lift their chin to keep the airway open.",
+      "For a baby, cradle them in your arms instead, with their head tilted downwards.",
       "Call 999 and keep watching their breathing. If it stops or turns to gasps, start CPR.",
     ],
   },
@@ -55,8 +59,8 @@ export const FIRST_AID_SECTIONS: TextSection[] = [
     listItems: [
       "Wash the skin straight away with soap and cold water. Take off any clothes with sap on them, and wash them.",
       "Cover the skin, keep it out of sunlight for at least 48 hours, and get medical advice.",
-      "For sap in an eye, rinse with clean water for 20 minutes, and go to A&E or call 999.",
-      "Don’t burst blisters. Call 111, or go to A&E if they are large or on the face, hands or genitals.",
+      "For sap in an eye, rinse with clean water for at least 20 minutes, and go to A&E or call 999.",
+      "Don’t burst blisters. Go to A&E if they are large, or on the face, hands, arms, feet, legs or genitals. For any others, call 111.",
     ],
   },
   {

@@ -11,7 +11,7 @@ export const FOXGLOVE: PoisonousPlant = {
     "Causes vomiting, confusion and a slow or irregular pulse, and can stop the heart. It stays poisonous when cooked or dried.",
   identification: [
     "In its first year it is a rosette of soft, wrinkled, downy leaves.",
-    "The leaf edge has fine, blunt teeth.",
+    "The leaf edge has fine, blunt teeth. Comfrey, for which it is mistaken, has bristly, untoothed leaves.",
     "Each leaf tapers into a winged stalk.",
     "In its second year it sends up a one-sided flower spike, up to 1.8 m tall.",
     "The flowers are pink-purple or white tubes, spotted inside, from June to September.",

@@ -11,7 +11,7 @@ export const HEMLOCK: PoisonousPlant = {
   identification: [
     "A low, ferny rosette in its first year, then usually 1.5–2.5 m tall in flower.",
     "The stem is round, hollow and hairless, with purple blotches that can be faint on young plants.",
-    "The leaves are triangular and finely cut, on round, hairless stalks.",
+    "The leaves are triangular and finely cut, on round, hairless stalks. Cow parsley’s stalks are grooved and slightly hairy.",
     "Small white flower heads, spoked like umbrellas, open in June and July.",
     "It may smell of mice, but don’t rely on that.",
   ],

@@ -26,7 +26,7 @@ export const CHICKWEED = defineSpecies({
   ],
   harmlessConfusions: [],
   cautions: [
-    "Large amounts can upset the stomach, as it contains soap-like saponins.",
+    "It contains soap-like chemicals (saponins), so large amounts can upset the stomach.",
     "In pregnancy, keep to small amounts in food.",
     "The mats tangle with other weeds, so sort your pickings stem by stem.",
     "It is usually eaten raw, so avoid sprayed, manured or dog-fouled ground, and wash it well.",

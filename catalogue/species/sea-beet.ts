@@ -42,7 +42,7 @@ export const SEA_BEET = defineSpecies({
     {
       ...LORDS_AND_LADIES,
       distinguishingFeatures:
-        "Lords-and-ladies grows on coastal banks, and is glossy too. It has a border vein just inside the leaf edge and, except when young, two backward lobes. Sea beet’s thick leaf runs down into its stalk, and has no border vein.",
+        "Lords-and-ladies grows on coastal banks, and is glossy too. It has a border vein just inside the leaf edge, and usually two backward lobes. Sea beet’s thick leaf runs down into its stalk, and has no border vein.",
       differences: [
         {
           feature: "Leaf base",

@@ -21,7 +21,9 @@ export const SEA_PURSLANE = defineSpecies({
   unreliableTests: [
     "Don’t trust the name: garden purslane (Portulaca) and the tropical “sea purslane” (Sesuvium) are different plants, so their descriptions don’t apply.",
   ],
-  harmlessConfusions: [],
+  harmlessConfusions: [
+    "Annual sea-blite has a soft stem and narrow, half-round leaves, set singly, that are blue-green or reddish and never floury. Sea purslane is woody at the base, with flat, silvery ovals in pairs.",
+  ],
   cautions: [
     "Saltmarsh has fast tides, hidden creeks and deep mud. Check the tide times before you go.",
     "The tide washes over it, so avoid sewage outfalls and industrial estuaries. Rinse it well, and cook it if you are unsure of the water.",

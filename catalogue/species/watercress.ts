@@ -49,7 +49,7 @@ export const WATERCRESS = defineSpecies({
     {
       ...HEMLOCK_WATER_DROPWORT,
       distinguishingFeatures:
-        "Hemlock water-dropwort grows through watercress beds, and is just as low when young. Its leaves are divided again and again, like flat parsley. Watercress leaves are divided once, into rounded, untoothed leaflets.",
+        "Hemlock water-dropwort grows through watercress beds, and stays low when young. Its leaves are divided again and again, like flat parsley. Watercress leaves are divided once, into rounded, untoothed leaflets.",
       differences: [
         {
           feature: "Leaves",

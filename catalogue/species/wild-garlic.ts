@@ -46,7 +46,7 @@ export const WILD_GARLIC = defineSpecies({
     "Vomiting or diarrhoea within a day of eating it is an emergency: call 999 or go to A&E at once, and take a sample. Meadow saffron poisoning can start hours later.",
     "Avoid it if you are allergic to onion or garlic. Large amounts upset the stomach and may add to the effect of blood thinners.",
     "It is poisonous to dogs and cats.",
-    "Home-made pesto or oil carries a risk of botulism. Keep it in the fridge and use it within a few days, or freeze it.",
+    "Home-made pesto or oil carries a risk of botulism. Keep it in the fridge and use it within three days, or freeze it.",
     "Leave the bulbs. You need the landowner’s permission to uproot any wild plant (Wildlife and Countryside Act 1981, section 13).",
   ],
   harvestDescription:
@@ -129,7 +129,7 @@ export const WILD_GARLIC = defineSpecies({
     {
       ...LORDS_AND_LADIES,
       distinguishingFeatures:
-        "Lords-and-ladies often grows among wild garlic. It has netted veins and, except when young, two backward lobes. Wild garlic’s veins run from base to tip.",
+        "Lords-and-ladies often grows among wild garlic. It has netted veins, and usually two backward lobes. Wild garlic’s veins run from base to tip.",
       differences: [
         {
           feature: "Veins",

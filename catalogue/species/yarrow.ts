@@ -36,7 +36,7 @@ export const YARROW = defineSpecies({
   harvestDescription:
     "Pick soft young leaves one at a time, checking that each is a narrow feather. In summer, snip newly opened flower heads from woolly stems.",
   foragingNotes: [
-    "Look in dry, sunny grass: meadows, banks and unsprayed lawns. Learn it in flower first, when it is easiest to tell from the carrot family.",
+    "Look in dry, sunny grass: meadows, banks and unsprayed lawns. Learn it in flower first, when you can check the leaves, stem and flower stalks together.",
     "Treat it as a strong herb. Chop a few young leaves into a salad, butter or stuffing, or dry the flowers for an occasional cup of tea.",
     "It is bittersweet and aromatic, with something of sage and aniseed. Long cooking makes it harsh.",
     "Use scissors, since the tough stems pull the roots up with them. Leave most of the flowers for hoverflies and beetles.",
