@@ -1,0 +1,160 @@
+import { MathUtils, Vector3 } from "three";
+import { type Curve, createCurve } from "../../geometry/curve";
+import { offsetPoint } from "../../geometry/frame";
+import { interpolateValues, sampleRange } from "../../geometry/interpolation";
+import { sampleNoise } from "../../geometry/noise";
+import type { RandomSampler } from "../../geometry/random";
+import { computeSegmentDistance } from "../../geometry/scalarField";
+import type { FlatBlade, TaperedLine } from "./flatBlade";
+import type { HalfOutline } from "./outline";
+
+export interface Venation {
+  /** The first vein is the midrib. */
+  veins: TaperedLine[];
+  hatches: Vector3[][];
+}
+
+/** The midrib or the main vein of a lobe. */
+interface Rib {
+  curve: Curve;
+  controlPoints: Vector3[];
+  width: number;
+}
+
+interface RibSide {
+  blade: FlatBlade;
+  rib: Rib;
+  otherRibs: Rib[];
+  sign: number;
+}
+
+const MIDRIB_WIDTH_RATIO = 0.017;
+const DEFAULT_LOBE_VEIN_ANGLE = 45;
+const BRANCH_ANGLES = [72, 56, 48, 42, 34];
+const LOBED_BRANCH_ANGLES = [50, 44, 38];
+const TRACE_STEP_RATIO = 0.014;
+const MAXIMUM_TRACE_STEPS = 70;
+const NET_INSET_RATIO = 0.062;
+const HATCH_SPACING = 3.3;
+const MINIMUM_HATCHED_LENGTH = 45;
+
+function createRib(controlPoints: Vector3[], width: number): Rib {
+  return { curve: createCurve(controlPoints), controlPoints, width };
+}
+
+function createLobeRib({ style, length }: FlatBlade, tip: Vector3, midribWidth: number): Rib {
+  const isPalmate = style.venation === "palmate";
+  const slope = Math.tan(MathUtils.degToRad(style.lobeVeinAngle ?? DEFAULT_LOBE_VEIN_ANGLE));
+  const start = new Vector3(isPalmate ? 0 : Math.max(length * 0.02, tip.x - Math.abs(tip.y) / slope), 0, 0);
+  const middle = offsetPoint(start.clone().lerp(tip, 0.5), Math.abs(tip.y) * (isPalmate ? 0.02 : 0.07), 0);
+  return createRib([start, middle, start.clone().lerp(tip, 0.97)], midribWidth * (isPalmate ? 0.85 : 0.6));
+}
+
+function getRibDistance({ controlPoints: [start, middle, end] }: Rib, { x, y }: Vector3): number {
+  return Math.min(computeSegmentDistance(x, y, start, middle), computeSegmentDistance(x, y, middle, end));
+}
+
+/** A secondary vein stays `inset` pixels inside the margin and nearer to its own rib than to any other. */
+function isInsideRibRegion({ blade, rib, otherRibs }: RibSide, point: Vector3, inset: number): boolean {
+  if (!blade.mask.getValue(point.x, point.y) || blade.marginDistance.getValue(point.x, point.y) < inset) return false;
+  return otherRibs.every((other) => getRibDistance(other, point) >= getRibDistance(rib, point));
+}
+
+function traceSecondaryVein(side: RibSide, t: number, inset: number): Vector3[] {
+  const { length, noiseOffset, style } = side.blade;
+  const { forward } = side.rib.curve.getFrame(t);
+  const isLobed = side.otherRibs.length > 0 && style.venation !== "net";
+  const branchAngle = interpolateValues(isLobed ? LOBED_BRANCH_ANGLES : BRANCH_ANGLES, t);
+  const stepLength = length * TRACE_STEP_RATIO;
+  const points = [side.rib.curve.getPoint(t)];
+  for (let step = 0; step < MAXIMUM_TRACE_STEPS; step++) {
+    const point = points[step];
+    if (step > 2 && !isInsideRibRegion(side, point, inset)) break;
+    const divergence = (1 - 0.55 * Math.exp(-step / 1.6)) * (1 - step * 0.0105);
+    const jitter = 5 * sampleNoise((point.x / length) * 6 + noiseOffset, (point.y / length) * 6);
+    const angle = Math.atan2(forward.y, forward.x) + side.sign * MathUtils.degToRad(branchAngle * divergence + jitter);
+    points.push(offsetPoint(point, Math.cos(angle) * stepLength, Math.sin(angle) * stepLength));
+  }
+  return points;
+}
+
+/** Joins the ends of adjacent secondary veins (brochidodromous venation). */
+function createMarginalLoops({ rib, sign }: RibSide, secondaries: TaperedLine[]): TaperedLine[] {
+  const ends = [...secondaries.map(({ points }) => points[points.length - 1]), rib.curve.getPoint(0.96)];
+  return ends.slice(1).map((end, index) => {
+    const chord = end
+      .clone()
+      .sub(ends[index])
+      .multiplyScalar(0.14 * sign);
+    const apex = offsetPoint(end.clone().lerp(ends[index], 0.5), -chord.y, chord.x);
+    return { points: sampleRange(10, createCurve([ends[index], apex, end]).getPoint), width: rib.width * 0.18 };
+  });
+}
+
+function createBranchedVenation(side: RibSide, getRandom: RandomSampler): Venation {
+  const { style, length, distanceRange } = side.blade;
+  const isNet = style.venation === "net";
+  const inset = isNet ? Math.min(length * NET_INSET_RATIO, distanceRange - 1) : 0;
+  const count = Math.round((style.veinCount * side.rib.curve.length) / length);
+  const secondaries = Array.from({ length: count }, (_, index) => {
+    const t = ((index + getRandom(0.1, 0.55)) / count) ** 1.12 * 0.84 + (isNet ? 0.04 : 0);
+    return { points: traceSecondaryVein(side, t, inset * (1 - t / 2)), width: side.rib.width * 0.32 };
+  }).filter(({ points }) => points.length > 4);
+  const hatchCount = length < MINIMUM_HATCHED_LENGTH ? 0 : Math.ceil(side.rib.curve.length / HATCH_SPACING);
+  return {
+    veins: isNet ? [...secondaries, ...createMarginalLoops(side, secondaries)] : secondaries,
+    hatches: sampleRange(hatchCount, (t) => traceSecondaryVein(side, t, 0)),
+  };
+}
+
+function createLongitudinalLine(blade: FlatBlade, half: HalfOutline, fraction: number): Vector3[] {
+  if (blade.style.venation === "parallel") return half.smooth.map(({ x, y }) => new Vector3(x, y * fraction, 0));
+  const endX = blade.length * (1 - 0.25 * fraction ** 2);
+  const endY = half.sign * fraction * blade.halfWidth * 1.4;
+  return sampleRange(16, (t) => new Vector3(t * endX, t ** 1.2 * endY, 0));
+}
+
+function createLongitudinalVenation(
+  blade: FlatBlade,
+  half: HalfOutline,
+  width: number,
+  getRandom: RandomSampler,
+): Venation {
+  const { veinCount } = blade.style;
+  const fractions = Array.from(
+    { length: veinCount },
+    (_, index) => (index + getRandom(0.85, 1.15)) / (veinCount + 0.8),
+  );
+  const hatchCount = Math.ceil(blade.halfWidth / HATCH_SPACING);
+  return {
+    veins: fractions.map((fraction) => ({ points: createLongitudinalLine(blade, half, fraction), width })),
+    hatches: sampleRange(hatchCount, (fraction) => createLongitudinalLine(blade, half, fraction)),
+  };
+}
+
+function listRibSides(blade: FlatBlade, ribs: Rib[]): RibSide[] {
+  return ribs.flatMap((rib) => {
+    const otherRibs = ribs.filter((other) => other !== rib);
+    return [1, -1].map((sign) => ({ blade, rib, otherRibs, sign }));
+  });
+}
+
+export function createVenation(blade: FlatBlade, getRandom: RandomSampler): Venation {
+  const { style, length, halves } = blade;
+  const midribWidth = style.midribWidth ?? length * MIDRIB_WIDTH_RATIO;
+  const midribPoints = sampleRange(2, (t) => new Vector3(t * length * 0.99, 0, 0));
+  const lobeRibs = halves.flatMap(({ lobeTips }) => lobeTips.map((tip) => createLobeRib(blade, tip, midribWidth)));
+  const ribs = [createRib(midribPoints, midribWidth), ...lobeRibs];
+  const parts =
+    style.venation === "parallel" || style.venation === "radial"
+      ? halves.map((half) => createLongitudinalVenation(blade, half, midribWidth * 0.08, getRandom))
+      : listRibSides(blade, ribs).map((side) => createBranchedVenation(side, getRandom));
+  const ribLines = ribs.map(({ curve, width }) => ({
+    points: sampleRange(Math.ceil(length / 6) + 2, curve.getPoint),
+    width,
+  }));
+  return {
+    veins: [...ribLines, ...parts.flatMap(({ veins }) => veins)],
+    hatches: parts.flatMap(({ hatches }) => hatches),
+  };
+}

@@ -1,0 +1,73 @@
+import type { Vector3 } from "three";
+import { type PathInput, parsePath } from "../geometry/curve";
+import { createFrame, movePoint, offsetPoint, transformPoint } from "../geometry/frame";
+import { createRandom } from "../geometry/random";
+import type { Scene } from "../rendering/scene";
+import type { Attachment } from "./attachment";
+import { type Blade, type BladeOptions, addBlade } from "./blade/blade";
+import type { BladeStyle } from "./blade/bladeStyle";
+import { type Stem, type StemStyle, addStem } from "./stem";
+
+export interface LeafStyle {
+  blade: BladeStyle;
+  /** Length of the blade in pixels. */
+  length: number;
+  /** Petiole length as a fraction of `length`; omitted for a stalkless leaf. */
+  petioleRatio?: number;
+  petiole?: StemStyle & { radii?: number[] };
+  /** Downward bend of the tip as a fraction of `length`. */
+  droop?: number;
+  /** Largest random roll in degrees; ignored when `roll` is given. */
+  twist?: number;
+}
+
+export interface LeafOptions extends LeafStyle, Attachment, Pick<BladeOptions, "normal" | "roll" | "depthOffset"> {}
+
+export interface StalkedLeafOptions extends BladeOptions {
+  /** Points of the petiole before the blade; it continues into the midrib. */
+  petiolePath: PathInput;
+  petiole: StemStyle & { radii: number[] };
+}
+
+const PETIOLE_RADIUS_RATIOS = [0.016, 0.011, 0.009];
+const MINIMUM_PETIOLE_RADIUS = 0.8;
+
+function addPetiole(scene: Scene, { origin, length, petiole }: LeafOptions, middle: Vector3, blade: Blade): void {
+  const radii = PETIOLE_RADIUS_RATIOS.map((ratio) => Math.max(MINIMUM_PETIOLE_RADIUS, ratio * length));
+  const end = blade.getPoint(0.02);
+  addStem(scene, { radii, ...petiole, path: [origin, middle.setZ((origin.z + end.z) / 2), end] });
+}
+
+/** Adds a simple leaf that grows from `origin` along `axis`, with a random curve and twist. */
+export function addLeaf(scene: Scene, options: LeafOptions): Blade {
+  const { origin, axis, length, depthOffset, petioleRatio = 0, droop = 0.12, twist = 36 } = options;
+  const getRandom = createRandom(origin, axis, length);
+  const frame = createFrame(axis, options.normal);
+  const bend = frame.side.y * droop + getRandom(-0.06, 0.06);
+  const petioleLength = length * petioleRatio;
+  const base = movePoint(origin, frame.forward, petioleLength);
+  const middle = transformPoint(base, frame, length * 0.5, 0, length * 0.05);
+  const tip = transformPoint(base, frame, length * 0.97, bend * length, length * getRandom(-0.12, 0.04));
+  const roll = options.roll ?? [getRandom(-twist, twist) * 0.4, getRandom(-twist, twist)];
+  const blade = addBlade(scene, {
+    ...options.blade,
+    midrib: [base, middle, tip],
+    normal: frame.normal,
+    roll,
+    depthOffset,
+  });
+  if (petioleLength > 0) {
+    addPetiole(scene, options, transformPoint(origin, frame, petioleLength / 2, -bend * petioleLength * 0.3, 0), blade);
+  }
+  return blade;
+}
+
+/** Adds a leaf whose petiole and midrib both follow explicit paths. */
+export function addStalkedLeaf(scene: Scene, options: StalkedLeafOptions): { blade: Blade; petiole: Stem } {
+  const blade = addBlade(scene, options);
+  const overlap = [blade.getPoint(0), blade.getPoint(0.09), offsetPoint(blade.getPoint(0.2), 0, 0, -4)];
+  return {
+    blade,
+    petiole: addStem(scene, { ...options.petiole, path: [...parsePath(options.petiolePath), ...overlap] }),
+  };
+}

@@ -1,0 +1,38 @@
+import { MathUtils, Vector3 } from "three";
+import { computeSmoothstep } from "../geometry/interpolation";
+import { sampleNoise } from "../geometry/noise";
+import type { Fragment } from "./scene";
+
+export const LIGHT_DIRECTION = new Vector3(-0.58, -0.56, 0.6).normalize();
+
+const MAXIMUM_SHADE = 1.2;
+const TONE_LEVEL_COUNT = 6;
+const FADE_START_DEPTH = -70;
+const FADE_END_DEPTH = -200;
+const MAXIMUM_FADE = 0.36;
+
+/** Diffuse shade: 0 where `normal` faces the light. */
+export function computeShade(normal: Vector3): number {
+  return MathUtils.clamp(1 - normal.dot(LIGHT_DIRECTION), 0, MAXIMUM_SHADE);
+}
+
+export function computeDepthFade(z: number): number {
+  return MAXIMUM_FADE * computeSmoothstep(FADE_START_DEPTH, FADE_END_DEPTH, z);
+}
+
+/** Partly quantizes `tone` into bands with irregular, darker edges. */
+export function quantizeTone(
+  position: Pick<Fragment, "x" | "y" | "noiseOffset">,
+  tone: number,
+  strength: number = 0.5,
+): number {
+  const x = position.x + position.noiseOffset;
+  const { y } = position;
+  const dither = 0.3 * sampleNoise(x / 34, y / 34) + 0.09 * sampleNoise(x / 10, y / 10);
+  const level = tone * TONE_LEVEL_COUNT + dither;
+  const fraction = level - Math.floor(level);
+  const edgeOvershoot = 1 + 0.22 * computeSmoothstep(0.85, 0.55, fraction);
+  const quantized = (Math.floor(level) + computeSmoothstep(0.44, 0.56, fraction) * edgeOvershoot) / TONE_LEVEL_COUNT;
+  const localStrength = strength * (1 + 0.8 * sampleNoise(x / 70 + 9, y / 70));
+  return MathUtils.lerp(tone, quantized, Math.min(localStrength, 1));
+}
