@@ -42,7 +42,15 @@ module.exports = defineConfig([
     rules: {
       "no-restricted-imports": [
         "error",
-        { patterns: [{ regex: "^@?(react|expo)", message: "lib/ and catalogue/ must load under plain Node." }] },
+        {
+          patterns: [
+            {
+              regex: "^@?(react|expo)",
+              allowTypeImports: true,
+              message: "lib/ and catalogue/ must load under plain Node.",
+            },
+          ],
+        },
       ],
     },
   },
