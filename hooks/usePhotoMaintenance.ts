@@ -1,0 +1,33 @@
+import { useMutation, useQueryClient } from "@tanstack/react-query";
+import { useEffect } from "react";
+
+import { QUERY_KEYS } from "@/hooks/queryKeys";
+import { useServices } from "@/hooks/useServices";
+import { attachPendingPhoto, deleteUnreferencedPhotos } from "@/lib/photoMaintenance";
+
+/** Returns a function to await before reading drafts. The recovery runs once a launch and never rejects. */
+export function usePendingPhotoRecovery(): () => Promise<void> {
+  const services = useServices();
+  const queryClient = useQueryClient();
+
+  return () =>
+    queryClient.prefetchQuery({
+      queryKey: QUERY_KEYS.pendingPhoto,
+      queryFn: () => attachPendingPhoto(services).then(() => null),
+      gcTime: Infinity,
+    });
+}
+
+/** Runs once at launch. A failure is not shown, because it loses nothing and the next launch runs again. */
+export function usePhotoCleanup(): void {
+  const services = useServices();
+  const recoverPendingPhoto = usePendingPhotoRecovery();
+  const { mutate: runCleanup } = useMutation({
+    mutationFn: async () => {
+      await recoverPendingPhoto();
+      await deleteUnreferencedPhotos(services);
+    },
+  });
+
+  useEffect(() => runCleanup(), [runCleanup]);
+}
