@@ -1,0 +1,15 @@
+import type { ReactNode } from "react";
+import { View } from "react-native";
+
+import { useTheme } from "@/hooks/useTheme";
+
+type FieldFrameProps = { hasError: boolean; children: ReactNode };
+
+export default function FieldFrame({ hasError, children }: FieldFrameProps): ReactNode {
+  const { tw } = useTheme();
+  return (
+    <View style={tw`overflow-hidden rounded-2xl border bg-surface ${hasError ? "border-error" : "border-outline"}`}>
+      {children}
+    </View>
+  );
+}

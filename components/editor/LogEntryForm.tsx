@@ -1,0 +1,127 @@
+import { useRef, type ReactNode } from "react";
+import { Keyboard, View } from "react-native";
+import { KeyboardAwareScrollView, type KeyboardAwareScrollViewRef } from "react-native-keyboard-controller";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import DateField from "@/components/editor/DateField";
+import EditorHeader from "@/components/editor/EditorHeader";
+import FullLogNotice from "@/components/editor/FullLogNotice";
+import LocationField from "@/components/editor/LocationField";
+import PhotoField from "@/components/editor/PhotoField";
+import PositionField from "@/components/editor/PositionField";
+import SpeciesField from "@/components/editor/SpeciesField";
+import TextField from "@/components/editor/TextField";
+import Button from "@/components/ui/Button";
+import Notice from "@/components/ui/Notice";
+import { useDraftAutosave } from "@/hooks/useDraftAutosave";
+import type { EditorSource } from "@/hooks/useDrafts";
+import { useEditorExit } from "@/hooks/useEditorExit";
+import { useDeleteEntry } from "@/hooks/useEntryDeletion";
+import { useLogForm } from "@/hooks/useLogForm";
+import { usePhotoRequest } from "@/hooks/usePhotoRequest";
+import { useSaveEntry } from "@/hooks/useSaveEntry";
+import { useStackNavigation } from "@/hooks/useStackNavigation";
+import { useIsPremium } from "@/hooks/useStores";
+import { useTheme } from "@/hooks/useTheme";
+import { MAX_NOTES_LENGTH } from "@/lib/logLimits";
+import { SAVE_ERROR_MESSAGE } from "@/lib/messages";
+import type { StackParamList } from "@/lib/routeTypes";
+import type { SaveResult } from "@/lib/saveLogEntry";
+
+/** The space kept under the caret while the keyboard is open, and under the last field. */
+const BOTTOM_CLEARANCE = 32;
+
+type LogEntryFormProps = { entryId: string; source: EditorSource; routeParams: StackParamList["LogEntryEditor"] };
+
+export default function LogEntryForm({ entryId, source, routeParams }: LogEntryFormProps): ReactNode {
+  const { tw } = useTheme();
+  const navigation = useStackNavigation();
+  const insets = useSafeAreaInsets();
+  const isPremium = useIsPremium();
+  const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
+  const notesOffsetRef = useRef(0);
+  const { storedEntry } = source;
+
+  const { values, errors, hasChanges, updateValues, addPhoto, removePhoto, validateForm } = useLogForm(
+    source,
+    routeParams,
+  );
+  const { isExiting, exitEditor } = useEditorExit(entryId, hasChanges);
+  const syncDraft = useDraftAutosave(entryId, values, hasChanges && !isExiting);
+  const photoRequest = usePhotoRequest(syncDraft, addPhoto);
+  const saveMutation = useSaveEntry(entryId);
+  const deleteEntry = useDeleteEntry();
+
+  function handleSaveResult(result: SaveResult): void {
+    if (result === "limitReached") navigation.navigate("Paywall", { isLogFull: true });
+    else exitEditor(storedEntry ? "updated" : "added");
+  }
+
+  function submitForm(): void {
+    Keyboard.dismiss();
+    const [firstInvalidField] = Object.keys(validateForm());
+    if (firstInvalidField)
+      scrollRef.current?.scrollTo({ y: firstInvalidField === "notes" ? notesOffsetRef.current : 0 });
+    else saveMutation.mutate(values, { onSuccess: handleSaveResult });
+  }
+
+  return (
+    <View style={tw`flex-1`}>
+      <EditorHeader
+        title={storedEntry ? "Edit find" : "Log a find"}
+        saveButton={
+          <Button
+            label="Save"
+            variant="compact"
+            isDisabled={photoRequest.pendingSource !== null}
+            onPress={submitForm}
+          />
+        }
+      />
+      {saveMutation.isError && (
+        <View style={tw`px-4 pb-2`}>
+          <Notice message={SAVE_ERROR_MESSAGE} />
+        </View>
+      )}
+      <KeyboardAwareScrollView
+        ref={scrollRef}
+        bottomOffset={BOTTOM_CLEARANCE}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={[tw`gap-4 px-4 pt-2`, { paddingBottom: insets.bottom + BOTTOM_CLEARANCE }]}
+      >
+        {!storedEntry && !isPremium && !isExiting && <FullLogNotice />}
+        <SpeciesField speciesId={values.speciesId} error={errors.speciesId} />
+        <DateField foundOn={values.foundOn} error={errors.foundOn} onChange={(foundOn) => updateValues({ foundOn })} />
+        <View style={tw`gap-2`}>
+          <LocationField
+            locationLabel={values.locationLabel}
+            error={errors.locationLabel}
+            onChange={(locationLabel) => updateValues({ locationLabel })}
+          />
+          <PositionField position={values.position} onChange={(position) => updateValues({ position })} />
+        </View>
+        <View onLayout={(event) => (notesOffsetRef.current = event.nativeEvent.layout.y)}>
+          <TextField
+            label="Notes"
+            placeholder="What will you want to know next year?"
+            value={values.notes}
+            characterLimit={MAX_NOTES_LENGTH}
+            isMultiline
+            error={errors.notes}
+            onChange={(notes) => updateValues({ notes })}
+          />
+        </View>
+        <PhotoField fileNames={values.photoFileNames} photoRequest={photoRequest} onRemove={removePhoto} />
+        {storedEntry && (
+          <Button
+            label="Delete find"
+            iconName="trash-outline"
+            variant="dangerOutline"
+            onPress={() => deleteEntry(storedEntry, { onSuccess: () => exitEditor("deleted") })}
+            style={tw`mt-4`}
+          />
+        )}
+      </KeyboardAwareScrollView>
+    </View>
+  );
+}
