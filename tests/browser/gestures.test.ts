@@ -1,0 +1,63 @@
+import { expect, test } from "@playwright/test";
+
+import { openPreview, openTab, pressButton } from "@/dev/browser/previewPage";
+import { pinchOpen, swipeLeft } from "@/dev/browser/touchGestures";
+
+const LOG_ROW = /, \d+ \w{3} \d{4}/;
+
+async function openLogWithTwoEntries(page) {
+  await openPreview(page, { query: { finds: "2" } });
+  await openTab(page, "Log");
+  const rows = page.getByRole("button", { name: LOG_ROW });
+  await expect(rows).toHaveCount(2);
+  return rows;
+}
+
+test("a left swipe reveals Delete, which removes the entry", async ({ page }) => {
+  const rows = await openLogWithTwoEntries(page);
+
+  await swipeLeft(rows.first());
+  await page.getByRole("button", { name: "Delete" }).tap();
+
+  await expect(rows).toHaveCount(1);
+});
+
+test("Undo restores an entry deleted by a swipe", async ({ page }) => {
+  const rows = await openLogWithTwoEntries(page);
+  await swipeLeft(rows.first());
+  await pressButton(page, "Delete");
+  await expect(rows).toHaveCount(1);
+
+  await page.getByRole("button", { name: "Undo" }).tap();
+
+  await expect(rows).toHaveCount(2);
+});
+
+test("a tap over the hidden Delete action opens the entry", async ({ page }) => {
+  const rows = await openLogWithTwoEntries(page);
+
+  await rows.first().tap({ position: { x: 330, y: 40 } });
+
+  await expect(page.getByRole("heading", { name: "Edit find" })).toBeVisible();
+});
+
+test("a pinch enlarges the full-screen illustration", async ({ page }) => {
+  await openPreview(page);
+  await pressButton(page, /^Blackberry,/);
+  await pressButton(page, "View full screen");
+  const illustration = page.getByRole("img", { name: /^Blackberry/ });
+
+  await pinchOpen(illustration);
+
+  await expect
+    .poll(async () => (await illustration.boundingBox()).width)
+    .toBeGreaterThan(2 * page.viewportSize().width);
+});
+
+test("a tap on a month's initial shows that month", async ({ page }) => {
+  await openPreview(page);
+
+  await page.getByText("F", { exact: true }).tap();
+
+  await expect(page.getByRole("heading", { name: "February" })).toBeVisible();
+});
