@@ -13,15 +13,16 @@ export const FIRST_AID_SECTIONS: TextSection[] = [
   {
     heading: "Not breathing: start CPR",
     paragraphs: [
-      "Call 999 as soon as someone doesn’t respond. If they aren’t breathing, or are only gasping, start CPR.",
+      "Call 999 as soon as someone doesn’t respond. Tilt their head back, lift their chin and check for breathing for up to 10 seconds. If they aren’t breathing, or are only gasping, start CPR.",
     ],
     listItems: [
       "Put the phone on speaker. The 999 call handler will talk you through it.",
       "Lay them on their back. Put the heel of one hand on the centre of their chest, with your other hand on top.",
-      "For an adult, press straight down 5–6 cm and release, 100–120 times a minute. Keep going until help takes over or they breathe normally.",
-      "For a child or baby, give 5 rescue breaths first: lift the chin, pinch the nose and blow into the mouth until the chest rises. For a baby, cover both mouth and nose with your mouth.",
-      "Then give the child or baby 30 presses to every 2 breaths, going a third of the chest’s depth. Use one hand for a child, and two thumbs or fingers for a baby.",
+      "For an adult, press straight down 5–6 cm and release, 100–120 times a minute. If you know how, give 2 rescue breaths after every 30 presses, wiping their lips clean first.",
+      "For a child or baby, give 5 rescue breaths before any presses. Tilt a child’s head back, lift the chin, pinch the nose and blow into the mouth until the chest rises. Keep a baby’s head level, and cover both mouth and nose with your mouth.",
+      "Then give the child or baby 30 presses to every 2 breaths, at 100–120 presses a minute and a third of the chest’s depth. Use one hand for a child, and two thumbs or fingers for a baby.",
       "Send someone else for a defibrillator, and follow its instructions.",
+      "Keep going until help takes over or they breathe normally.",
     ],
   },
   {
@@ -35,6 +36,15 @@ export const FIRST_AID_SECTIONS: TextSection[] = [
     ],
   },
   {
+    heading: "Having a fit",
+    listItems: [
+      "Call 999, and note the time that the fit started.",
+      "Cushion their head and clear away hard objects. Move them only if they are in danger, such as beside water.",
+      "Don’t hold them down, and put nothing in their mouth, not even your fingers.",
+      "When it stops, check their breathing. If it is normal, put them in the recovery position. If not, start CPR.",
+    ],
+  },
+  {
     heading: "Going to hospital",
     listItems: [
       "Anyone who may have swallowed, touched or breathed in something harmful needs 999 or A&E, even if they seem well. Symptoms can take hours or days.",
@@ -45,17 +55,21 @@ export const FIRST_AID_SECTIONS: TextSection[] = [
   },
   {
     heading: "Allergic reaction",
-    paragraphs: ["A swollen throat or tongue, wheezing or dizziness can mean anaphylaxis, which can kill."],
+    paragraphs: [
+      "A swollen throat or tongue, wheezing, trouble breathing or dizziness can mean anaphylaxis, which can kill.",
+    ],
     listItems: [
-      "Use their adrenaline pen at once, if they have one.",
+      "If they have an adrenaline pen, use it at once in the outer thigh, through clothes if need be.",
       "Call 999 and say “anaphylaxis”.",
-      "Lay them flat with their legs raised. They can sit up if it is hard to breathe, but must not stand or walk.",
+      "Lay them flat with their legs raised, or on their left side if pregnant. They can sit up if it is hard to breathe, but must not stand or walk, even if they feel better.",
       "If they are no better after 5 minutes, use a second pen.",
     ],
   },
   {
     heading: "Sap on skin or in eyes",
-    paragraphs: ["Giant hogweed sap burns skin in daylight, and doesn’t hurt at first."],
+    paragraphs: [
+      "Giant hogweed sap burns skin in daylight, and doesn’t hurt at first. The milky sap of spurges burns skin and eyes too.",
+    ],
     listItems: [
       "Wash the skin straight away with soap and cold water. Take off any clothes with sap on them, and wash them.",
       "Cover the skin, keep it out of sunlight for at least 48 hours, and get medical advice.",
