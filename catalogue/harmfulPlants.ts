@@ -21,7 +21,7 @@ export const BLUEBELL: HazardousPlant = {
   name: "Bluebell",
   scientificName: "Hyacinthoides non-scripta",
   severity: "harmful",
-  effects: "Upsets the stomach and can slow the pulse.",
+  effects: "Every part can cause vomiting and diarrhoea, and make the pulse slow or irregular.",
 };
 
 export const BUCKTHORN: HazardousPlant = {
@@ -45,7 +45,8 @@ export const CHERRY_LAUREL: HazardousPlant = {
   name: "Cherry laurel",
   scientificName: "Prunus laurocerasus",
   severity: "harmful",
-  effects: "The leaves and kernels release cyanide, which can cause vomiting, trouble breathing, fits and coma.",
+  effects:
+    "The leaves and kernels release cyanide, which can cause vomiting, trouble breathing, fits and coma. A large amount could kill.",
 };
 
 export const COLTS_FOOT: HazardousPlant = {
@@ -53,7 +54,7 @@ export const COLTS_FOOT: HazardousPlant = {
   name: "Colt’s-foot",
   scientificName: "Tussilago farfara",
   severity: "harmful",
-  effects: "Contains poisons that damage the liver.",
+  effects: "Contains poisons that damage the liver. It is dangerous in pregnancy.",
 };
 
 export const COMMON_RAGWORT: HazardousPlant = {
@@ -109,7 +110,8 @@ export const HERB_PARIS: HazardousPlant = {
   name: "Herb-paris",
   scientificName: "Paris quadrifolia",
   severity: "harmful",
-  effects: "Every part causes vomiting, diarrhoea and dizziness. Children are most at risk.",
+  effects:
+    "Every part causes vomiting, diarrhoea and dizziness and, in quantity, can harm the kidneys. Children are most at risk.",
 };
 
 export const HOGWEED: HazardousPlant = {
@@ -133,7 +135,8 @@ export const HORSE_CHESTNUT: HazardousPlant = {
   name: "Horse-chestnut",
   scientificName: "Aesculus hippocastanum",
   severity: "harmful",
-  effects: "Conkers cause stomach pain, vomiting and diarrhoea, whether raw or cooked.",
+  effects:
+    "Conkers cause stomach pain, vomiting and diarrhoea, whether raw or cooked. They can also cause drowsiness and unsteadiness.",
 };
 
 export const IVY: HazardousPlant = {
@@ -149,7 +152,7 @@ export const LESSER_CELANDINE: HazardousPlant = {
   name: "Lesser celandine",
   scientificName: "Ficaria verna",
   severity: "harmful",
-  effects: "Causes a sore mouth, nausea and vomiting.",
+  effects: "Causes a sore mouth, nausea and vomiting. The sap can blister the skin.",
 };
 
 export const LESSER_WATER_PARSNIP: HazardousPlant = {
@@ -213,7 +216,8 @@ export const TANSY: HazardousPlant = {
   name: "Tansy",
   scientificName: "Tanacetum vulgare",
   severity: "harmful",
-  effects: "Causes vomiting and, in quantity, fits. It is dangerous in pregnancy.",
+  effects:
+    "Causes vomiting and, in quantity, fits and liver damage. It is dangerous in pregnancy, and its oil and tea are reported to have killed.",
 };
 
 export const TUTSAN: HazardousPlant = {

@@ -19,5 +19,5 @@ export const COWBANE: PoisonousPlant = {
   toxicParts: "Every part, and the root most of all, even when dried. The poison is cicutoxin.",
   contactHazard: "Don’t handle or cut the root. Wash off any sap.",
   symptoms: ["Nausea, vomiting and stomach pain", "Trembling", "Repeated fits", "Breathing failure"],
-  onset: "Usually within an hour.",
+  onset: "Usually within an hour, and sometimes in 15 minutes.",
 };

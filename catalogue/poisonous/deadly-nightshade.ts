@@ -8,7 +8,7 @@ export const DEADLY_NIGHTSHADE: PoisonousPlant = {
   otherNames: ["belladonna", "dwale"],
   severity: "deadly",
   effects:
-    "Causes a dry mouth, wide pupils, a racing pulse and hallucinations, then fits and coma. A very few berries can kill a child.",
+    "Causes a dry mouth, wide pupils, a racing pulse and hallucinations, then fits and coma. It can kill an adult, and a very few berries can kill a child.",
   identification: [
     "A bushy, soft-stemmed plant, usually 1–1.5 m tall.",
     "The leaves are large, pointed ovals with no teeth.",

@@ -10,7 +10,7 @@ export const LILY_OF_THE_VALLEY: PoisonousPlant = {
   effects: "Causes vomiting, dizziness and a slow or irregular pulse. Severe poisoning could stop the heart.",
   identification: [
     "Patches 10–30 cm tall spread from creeping underground stems. There is no bulb.",
-    "Two firm leaves, sometimes three, are rolled together on one stalk.",
+    "Two firm leaves, sometimes three, are rolled together on one stalk. A shoot with no flowers may have only one.",
     "It has no garlic smell of its own, but garlic on your fingers can mislead you.",
     "Scented white bells nod along one side of the flower stalk in May and June.",
     "Red berries follow from late summer.",
@@ -18,6 +18,10 @@ export const LILY_OF_THE_VALLEY: PoisonousPlant = {
   habitatDescription: "Dry woods and gardens, from which it often escapes.",
   toxicParts: "Every part, including the berries, even when dried. The poisons (cardiac glycosides) act on the heart.",
   contactHazard: "It may irritate the skin and eyes. Wash your hands.",
-  symptoms: ["Nausea, vomiting and diarrhoea", "Dizziness, confusion and blurred sight", "A slow or irregular pulse"],
+  symptoms: [
+    "Nausea, vomiting and diarrhoea",
+    "Dizziness, confusion and blurred sight",
+    "A slow or irregular pulse and, in severe cases, cardiac arrest",
+  ],
   onset: "Within hours.",
 };

@@ -8,7 +8,7 @@ export const WHITE_BRYONY: PoisonousPlant = {
   otherNames: ["English mandrake"],
   severity: "deadly",
   effects:
-    "Causes vomiting and violent diarrhoea, and can lead to kidney damage, fits and collapse. The root has killed.",
+    "Causes vomiting and violent diarrhoea, and can lead to kidney damage, fits and collapse. The root has killed, and the berries could too.",
   identification: [
     "A bristly climber, 2–4 m long, with tendrils coiled like springs.",
     "The leaves are rough and matt, usually with five lobes.",

@@ -32,12 +32,14 @@ export const BILBERRY = defineSpecies({
     "Each berry has a flat, ringed scar at its tip, and no green star at its stalk.",
     "The flesh is purple-red right through.",
   ],
-  unreliableTests: [],
+  unreliableTests: [
+    "Don’t trust the size and colour of a berry: poisonous black nightshade matches both. Its berries hang in small bunches on a soft-stemmed weed, and have no ring at the tip. Never test by tasting.",
+  ],
   harmlessConfusions: [],
   cautions: [
     "Wash the berries before eating. They grow low down, often on grazed ground.",
     "Ticks live among the bushes, so cover up and check your skin afterwards.",
-    "Keep to the fruit, and avoid drinking tea from the leaves over a long period.",
+    "Use only the fruit. Tea made from the leaves may do harm if it is drunk over a long period.",
     "Large amounts, or extracts, may affect blood thinners and diabetes medicine.",
     "Many moors are protected Sites of Special Scientific Interest, or are open-access land, which gives you no right to pick.",
   ],

@@ -47,7 +47,7 @@ export const BLACKBERRY = defineSpecies({
     {
       ...WOODY_NIGHTSHADE,
       distinguishingFeatures:
-        "Woody nightshade is not much alike, but it scrambles through brambles and is picked by accident. Its berries are smooth and egg-shaped, on stems with no prickles. A blackberry is made of many beads, even while it is red.",
+        "Woody nightshade is not much alike, but it scrambles through brambles and is picked by accident. Nightshade berries are smooth and egg-shaped, on stems with no prickles. A blackberry is made of many beads, even while it is red.",
       differences: [
         {
           feature: "Fruit",

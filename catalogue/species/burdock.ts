@@ -37,7 +37,7 @@ export const BURDOCK = defineSpecies({
   harmlessConfusions: [],
   cautions: [
     "The roots must be well cooked. They contain inulin, a fibre that causes wind. Peel the young stems.",
-    "Take a root only while it is attached to leaves that you have identified, and only from a plant that has not yet flowered.",
+    "Take a root or stem only while it is attached to leaves that you have identified, and only from a plant that has not yet flowered.",
     "You need the landowner’s permission to uproot it (Wildlife and Countryside Act 1981, section 13).",
     "It can affect people who are allergic to the daisy family, and can cause a skin rash.",
     "The hairs inside the burs irritate the eyes, skin and airways.",
@@ -45,7 +45,7 @@ export const BURDOCK = defineSpecies({
     "Field edges may be sprayed.",
   ],
   harvestDescription:
-    "With permission, dig the root of a leafy rosette in its first autumn or the next spring, keeping the leaves attached. In May and June, cut young flower stems while they still bend.",
+    "With permission, dig the root of a leafy rosette in its first autumn or the next spring, keeping the leaves attached. In May and June, cut young flower stems while they still bend, checking the lowest leaves first: foxglove sends up its stems then too.",
   foragingNotes: [
     "Look along tracks, hedges and woodland clearings. Choose a plant in loose, stone-free soil, since the root can go down further than your spade.",
     "Scrub and peel the root, slice it thinly, then simmer, braise or roast it until tender. Peel the stems down to their pale core, and steam them.",
@@ -57,7 +57,7 @@ export const BURDOCK = defineSpecies({
       ...FOXGLOVE,
       stage: "young rosette",
       distinguishingFeatures:
-        "Young foxglove really is similar. Its leaves are velvety and finely toothed, and taper into a winged stalk. Burdock leaves are wavy-edged and heart-shaped at the base, on a distinct stalk.",
+        "Young foxglove really is similar. Foxglove leaves are velvety and finely toothed, and taper into a winged stalk. Burdock leaves are wavy-edged and heart-shaped at the base, on a distinct stalk.",
       differences: [
         {
           feature: "Leaf base",

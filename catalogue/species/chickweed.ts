@@ -18,7 +18,7 @@ export const CHICKWEED = defineSpecies({
     "The round stem has a single line of hairs, which switches side at each joint.",
     "Pointed oval leaves grow in opposite pairs. The lower ones have stalks.",
     "The five white petals are split so deeply that they look like ten.",
-    "The sap is clear, and a gently pulled stem shows a stretchy inner thread.",
+    "The sap is clear, and a gently pulled stem shows a stretchy inner thread. Find the line of hairs before you break a stem, as spurge sap burns.",
   ],
   unreliableTests: [
     "Don’t trust clear sap alone: it rules out spurge, but the pimpernels have clear sap too.",
@@ -74,7 +74,7 @@ export const CHICKWEED = defineSpecies({
     {
       ...PETTY_SPURGE,
       distinguishingFeatures:
-        "Petty spurge comes up among chickweed. It is upright and hairless, and leaks a burning, milky sap when broken. Chickweed sprawls, with clear sap and a line of hairs on its stem.",
+        "Petty spurge is upright and hairless, and leaks a burning, milky sap when broken. It comes up in the same patches. Chickweed sprawls, with clear sap and a line of hairs on its stem.",
       differences: [
         { feature: "Sap", edibleTrait: "Clear", lookAlikeTrait: "Milky white; keep it off skin and eyes" },
         { feature: "Stem", edibleTrait: "Sprawling, with one line of hairs", lookAlikeTrait: "Upright, hairless" },

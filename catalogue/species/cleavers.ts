@@ -33,11 +33,11 @@ export const CLEAVERS = defineSpecies({
     "Don’t trust rings of leaves or clinging fruits alone: all bedstraws have the rings, and woodruff fruits cling too. The stem itself must cling.",
   ],
   harmlessConfusions: [
-    "Woodruff stands upright to about 30 cm on a smooth stem, with a bright white cluster of flowers on top, and smells of sweet hay as it wilts. Cleavers is long and clinging, with minute flowers along the stem and only a faint, grassy smell.",
+    "Woodruff stands upright to about 30 cm on a smooth stem, with a bright white cluster of flowers on top, and smells of sweet hay as it wilts. Leave it, as large amounts can cause headaches and may harm the liver. Cleavers is long and clinging, with minute flowers along the stem and only a faint, grassy smell.",
   ],
   cautions: [
     "Cook the young tips, or infuse and strain them. Leave older growth, as its hooks scratch the throat.",
-    "It climbs through poisonous plants such as hemlock and bryony, and drags their leaves with it. Snip the tips, and never pull armfuls.",
+    "It climbs through deadly plants such as hemlock and white bryony, and drags their leaves with it. Snip the tips, and never pull armfuls.",
     "Touching it gives some people a rash. If that happens to you, don’t eat it.",
     "Use the seeds only when roasted, for a drink.",
     "It may make you pass more urine, and little is known about using it in pregnancy or with water tablets. Ask a pharmacist first.",

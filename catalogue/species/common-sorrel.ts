@@ -34,18 +34,18 @@ export const COMMON_SORREL = defineSpecies({
   ],
   harmlessConfusions: [],
   cautions: [
+    "Leaves from wet, grazed ground must be cooked, as they can carry liver fluke, a parasite. Boil them: washing or wilting is not enough.",
     "Discard any wrinkled, downy leaf. Young foxglove, which is deadly, has been picked by mistake for sorrel.",
     "It is high in oxalic acid, so keep to small portions and don’t eat it daily. Very large amounts can injure the kidneys, and have been reported to kill.",
     "Avoid it if you have kidney disease, kidney stones, gout or rheumatoid arthritis.",
     "The oxalic acid stays in a soup. Children and anyone who is pregnant should have only a tiny amount, cooked or raw.",
-    "Cook any leaves from wet, grazed ground, where they can carry liver fluke, a parasite.",
     "It reacts with aluminium and cast-iron pans.",
   ],
   harvestDescription:
     "Pinch off tender young leaves from the middle of the rosette. Take them one at a time, checking the tails and the veins of each.",
   foragingNotes: [
     "Look in old meadows and on grassy banks. A rusty haze over a field in June shows you where to come back for fresh leaves in autumn and spring.",
-    "Shred a few washed leaves into a salad, or melt them in butter as a sauce for fish or eggs. They turn khaki as soon as they are heated. Use a stainless steel or enamel pan.",
+    "From dry ground, shred a few washed leaves into a salad, or melt them in butter as a sauce for fish or eggs. They turn khaki as soon as they are heated. Use a stainless steel or enamel pan.",
     "The flavour is bright and sharp, like lemon and green apple skin, so a little goes a long way.",
     "Take two or three leaves from each plant, and keep to the edge of hay meadows. The caterpillars of the small copper butterfly feed on what you leave.",
   ],

@@ -54,12 +54,12 @@ export const CRAB_APPLE = defineSpecies({
     {
       ...WILD_PEAR,
       distinguishingFeatures:
-        "A wild pear can be just as round, but has gritty flesh and no dimple at the stalk. A crab apple has smooth flesh, and its stalk sits in a dimple.",
+        "A wild pear can be just as round, but has no dimple at the stalk, and its flesh is gritty under a knife. A crab apple has smooth flesh, and its stalk sits in a dimple.",
       differences: [
         {
           feature: "Fruit",
-          edibleTrait: "Smooth flesh; stalk set in a dimple",
-          lookAlikeTrait: "Gritty flesh; no dimple at the stalk",
+          edibleTrait: "Flesh smooth when cut; stalk set in a dimple",
+          lookAlikeTrait: "Flesh gritty when cut; no dimple at the stalk",
         },
         { feature: "Pollen tips", edibleTrait: "Yellow", lookAlikeTrait: "Red-purple" },
         { feature: "Use", edibleTrait: "Cooked for jelly", lookAlikeTrait: "Hard and harsh; leave it" },

@@ -26,23 +26,23 @@ export const DANDELION = defineSpecies({
     "Don’t trust the shape of the lobes, a seed clock or bitterness: the lobes vary widely, groundsel and colt’s-foot make clocks too, and deadly foxglove is also bitter. Never test by tasting.",
   ],
   harmlessConfusions: [
-    "Cat’s-ear is the commonest mix-up, along with hawkbits and hawk’s-beards. It has bristly leaves with rounded lobes, and solid, wiry flower stalks that often fork.",
+    "Cat’s-ear is the commonest mix-up, along with hawkbits and hawk’s-beards. Cat’s-ear has bristly leaves with rounded lobes, and solid, wiry flower stalks that often fork.",
   ],
   cautions: [
+    "Anything from wet, grazed ground must be cooked, as it can carry liver fluke, a parasite. Boil it: washing or wilting is not enough.",
     "Discard any wrinkled, downy leaf. Young foxglove, which is deadly, has been picked by mistake for dandelion.",
     "It can affect people who are allergic to the daisy family, and the sap can cause a rash.",
     "It can make you pass more urine. Ask a pharmacist first if you take lithium, water tablets, blood thinners or diabetes medicine.",
     "Avoid the root, and large amounts of any part, if you have gallstones, a blocked bile duct or kidney disease.",
     "In pregnancy, keep to ordinary food amounts. Little is known about preparations of the root.",
     "Lawns and verges may be treated with weedkiller or fouled by dogs.",
-    "Cook anything from wet, grazed ground, where it can carry liver fluke, a parasite.",
     "You need the landowner’s permission to uproot it (Wildlife and Countryside Act 1981, section 13).",
   ],
   harvestDescription:
     "Take young leaves from the heart of the rosette, and flowers when they are wide open in the sun. Dig roots from October to March, with permission, and only with their leaves attached.",
   foragingNotes: [
-    "Look in unsprayed meadows, gardens and hedge banks. Plants in long grass or light shade have the largest, mildest leaves.",
-    "Wash young leaves for a salad, or wilt older ones in butter. Pull the yellow petals from their green base for syrup. Scrub, chop and roast the roots for a dark, coffee-like drink.",
+    "Look in dry, unsprayed meadows, gardens and hedge banks. Plants in long grass or light shade have the largest, mildest leaves.",
+    "From dry ground, wash young leaves for a salad, or wilt older ones in butter. Pull the yellow petals from their green base for syrup. Scrub, chop and roast the roots for a dark, coffee-like drink.",
     "The leaves are pleasantly bitter, like chicory, and grow stronger through the summer. The petals are faintly honeyed, and the roasted root is nutty.",
     "Take a few leaves from each plant, and leave most of the flowers: they are among the first good meals of the year for bees. Fill in any hole that you dig.",
   ],

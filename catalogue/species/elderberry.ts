@@ -18,7 +18,10 @@ export const ELDERBERRY = defineSpecies({
     "Each branched head carries scores of small, purple-black berries.",
     "Ripe heads hang down on red-purple stalks.",
   ],
-  unreliableTests: [],
+  unreliableTests: [
+    "Don’t trust dark berries on red stalks: Virginia creeper and pokeweed, both poisonous garden escapes, have them too. The creeper climbs by tendrils, with leaflets spread like a hand. Pokeweed has undivided leaves and long spikes of berries.",
+    "Don’t trust the number of leaflets: poisonous dwarf elder can have as few as true elder. Look for a woody trunk with bark.",
+  ],
   harmlessConfusions: [],
   cautions: [
     "Elderberries must be cooked. Raw berries and raw juice contain poisons, some of which release cyanide, and cause vomiting and diarrhoea.",
@@ -88,7 +91,7 @@ export const ELDERBERRY = defineSpecies({
     {
       ...DOGWOOD,
       distinguishingFeatures:
-        "Dogwood has smooth, dark red twigs, undivided leaves and one hard stone in each berry. Elder has warty grey-brown twigs, toothed leaflets and several tiny seeds.",
+        "Dogwood has smooth, dark red twigs, undivided leaves and one hard stone in each berry. Elder has warty grey-brown twigs, toothed leaflets and several tiny seeds in each berry.",
       differences: [
         {
           feature: "Leaves",
@@ -106,7 +109,7 @@ export const ELDERBERRY = defineSpecies({
     {
       ...IVY,
       distinguishingFeatures:
-        "Ivy can climb right over an elder. Its berries are firm and set in balls, among glossy evergreen leaves. Elderberries are juicy and hang in wide heads.",
+        "Ivy can climb right over an elder. Ivy berries are firm and set in balls, among glossy evergreen leaves. Elderberries are juicy and hang in wide heads.",
       differences: [
         {
           feature: "Growth",

@@ -21,7 +21,10 @@ export const ELDERFLOWER = defineSpecies({
     "The leaves grow in opposite pairs, each with 5–7 toothed leaflets. They are never ferny.",
     "Fresh flowers smell sweetly of muscat grapes, and old ones of cats.",
   ],
-  unreliableTests: ["Don’t trust height: deadly hemlock can top 2 m, and it grows up through elder bushes."],
+  unreliableTests: [
+    "Don’t trust height: deadly hemlock can top 2 m, and it grows up through elder bushes.",
+    "Don’t trust bark alone: wayfaring-tree, guelder-rose and firethorn are woody, with similar heads, and are not for eating. None of them has leaves divided into separate leaflets.",
+  ],
   harmlessConfusions: [],
   cautions: [
     "Infuse and strain the flowers, or cook them. Eaten raw in quantity, they can upset the stomach.",
@@ -110,7 +113,7 @@ export const ELDERFLOWER = defineSpecies({
     {
       ...GIANT_HOGWEED,
       distinguishingFeatures:
-        "Giant hogweed can stand as tall as an elder, on a very thick, bristly, purple-blotched stem. Don’t touch it. Elder has woody branches and far smaller leaves and flower heads.",
+        "Don’t touch giant hogweed, which has a very thick, bristly, purple-blotched stem and can be as tall as a small tree. Elder has woody branches and far smaller leaves and flower heads.",
       differences: [
         {
           feature: "Stem",

@@ -37,7 +37,7 @@ export const GARLIC_MUSTARD = defineSpecies({
     "Common dog-violet has small, neat, finely toothed hearts with no smell, and spurred violet flowers with five petals. Garlic mustard’s leaves are coarsely scalloped.",
   ],
   cautions: [
-    "Pick the leaves singly. Dog’s mercury and lords-and-ladies, both poisonous, share the hedge bottom.",
+    "Pick the leaves singly. Deadly dog’s mercury and poisonous lords-and-ladies share the hedge bottom.",
     "Avoid it if you are allergic to mustard.",
     "It releases some cyanide, most of all from young first-year leaves. Keep to modest portions. Chopping and briefly boiling the leaves reduces it.",
     "Check flower heads for the eggs of the orange-tip butterfly.",
@@ -47,7 +47,7 @@ export const GARLIC_MUSTARD = defineSpecies({
     "Pinch off the tender upper leaves and a few flower tips in spring, and fresh rosette leaves in autumn. In summer, shake the black seeds from dry pods into a bag.",
   foragingNotes: [
     "Look on the shady side of hedges, and along wood edges and lanes, where it often stands in a long, pale green row.",
-    "Chop a few leaves into a salad or a green sauce for lamb or fish. Briefly boil autumn’s rosette leaves first. Scatter the flowers as a garnish, and crush the seeds as a spice.",
+    "Chop a few upper leaves into a salad or a green sauce for lamb or fish. Briefly boil rosette leaves first, in any season. Scatter the flowers as a garnish, and crush the seeds as a spice.",
     "Gentle garlic comes first, then mustard and a slight bitterness that grows as the plant ages.",
     "Take a leaf or two from each plant. Orange-tip butterflies lay their tiny orange eggs just under the flowers, and the caterpillars eat the pods, so leave most of both.",
   ],
@@ -55,7 +55,7 @@ export const GARLIC_MUSTARD = defineSpecies({
     {
       ...DOGS_MERCURY,
       distinguishingFeatures:
-        "Dog’s mercury is not much alike, but it shares the hedge bottom and is picked by accident. It has pointed oval leaves in opposite pairs. Garlic mustard’s leaves are heart- or kidney-shaped, and set singly.",
+        "Dog’s mercury is not much alike, but it shares the hedge bottom and is picked by accident. Dog’s mercury has pointed oval leaves in opposite pairs. Garlic mustard’s leaves are heart- or kidney-shaped, and set singly.",
       differences: [
         {
           feature: "Leaves",

@@ -36,7 +36,10 @@ export const HAWTHORN = defineSpecies({
     "The haws are deep red and about 1 cm long, with a small dry crown at the tip, floury flesh and one stone.",
     "Midland hawthorn is a close relative, with shallow lobes and two or three stones.",
   ],
-  unreliableTests: [],
+  unreliableTests: [
+    "Don’t trust lobed leaves and one stone alone: guelder-rose has both, and its berries can cause vomiting. Guelder-rose is thornless, with paired leaves and juicy fruit.",
+    "Don’t trust thorns alone: firethorn has them too, and its berries can upset the stomach. Firethorn leaves are evergreen and unlobed.",
+  ],
   harmlessConfusions: [],
   cautions: [
     "Trace every bunch back to a thorny twig with lobed leaves. Poisonous red berries share the hedge.",
@@ -75,7 +78,7 @@ export const HAWTHORN = defineSpecies({
     {
       ...WOODY_NIGHTSHADE,
       distinguishingFeatures:
-        "Woody nightshade scrambles through hawthorn on thin, thornless stems, with juicy, many-seeded berries. A haw is floury, with one stone and a dry crown at its tip.",
+        "Woody nightshade has juicy, many-seeded berries on thin, thornless stems that scramble through the hedge. A haw is floury, with one stone and a dry crown at its tip.",
       differences: [
         { feature: "Stem", edibleTrait: "Rigid, thorny", lookAlikeTrait: "Thin, scrambling, thornless" },
         {
@@ -107,7 +110,7 @@ export const HAWTHORN = defineSpecies({
     {
       ...BLACK_BRYONY,
       distinguishingFeatures:
-        "Black bryony twines through hawthorn, leaving strings of bright, glossy, juicy berries after its leaves wither. Haws are a deeper red and floury, with one stone.",
+        "Black bryony twines through the hedge, leaving strings of bright, glossy, juicy berries after its leaves wither. Haws are a deeper red and floury, with one stone.",
       differences: [
         { feature: "Stem", edibleTrait: "Woody, thorny", lookAlikeTrait: "A thin, twining vine" },
         {

@@ -38,7 +38,7 @@ export const MALLOW = defineSpecies({
     "It stores nitrate when it grows on manured or fertilised soil. Pick elsewhere, and don’t give it to babies.",
     "Its slippery juice may slow the uptake of medicines, so leave 1–2 hours between the two.",
     "It is mildly laxative in quantity.",
-    "Leave leaves with orange spots of rust fungus, and avoid busy or sprayed verges.",
+    "Pass over leaves with orange spots of rust fungus, and avoid busy or sprayed verges.",
   ],
   harvestDescription:
     "Pick young, bright, unblemished leaves, and flowers on the day that they open. Gather the round seed discs while they are still green and soft.",
@@ -52,7 +52,7 @@ export const MALLOW = defineSpecies({
     {
       ...DOVES_FOOT_CRANES_BILL,
       distinguishingFeatures:
-        "This and other crane’s-bills have more deeply cut leaves that are not slimy, and beaked fruit. Mallow has shallowly lobed leaves that are slimy when crushed, and its fruit is a flat disc.",
+        "Dove’s-foot and other crane’s-bills have more deeply cut leaves that are not slimy, and beaked fruit. Mallow has shallowly lobed leaves that are slimy when crushed, and its fruit is a flat disc.",
       differences: [
         {
           feature: "Leaves",

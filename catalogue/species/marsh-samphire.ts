@@ -29,7 +29,9 @@ export const MARSH_SAMPHIRE = defineSpecies({
     "It is bright green in summer, and turns yellow or red and stringy by autumn.",
     "The name covers several near-identical glassworts, which are all prepared in the same way.",
   ],
-  unreliableTests: [],
+  unreliableTests: [
+    "Don’t trust jointed stems alone: poisonous horsetails have them too. Horsetails are rough and hollow, and don’t grow on tidal mud.",
+  ],
   harmlessConfusions: [
     "Annual sea-blite has thin, unjointed stems with many narrow, fleshy leaves. Samphire is plump and jointed, with no obvious leaves.",
     "Perennial glasswort is tough and scarce, so leave it. It forms mats from creeping, woody stems, while samphire grows as separate soft plants.",

@@ -23,7 +23,9 @@ export const ROSEHIP = defineSpecies({
     "Inside are hard, pale seeds packed in hairs.",
     "The hips of other wild roses, including the round ones of Japanese rose, are prepared in the same way.",
   ],
-  unreliableTests: [],
+  unreliableTests: [
+    "Don’t trust shape or colour: the berries of woody nightshade are oval and scarlet too, and can kill. Check that each hip has a dark tip and joins the prickly stem itself.",
+  ],
   harmlessConfusions: [],
   cautions: [
     "Never eat hips whole. The hairs round the seeds irritate the mouth, gut and skin.",

@@ -16,7 +16,7 @@ export const SEA_PURSLANE = defineSpecies({
     "The leaves are flat, fleshy, oval and untoothed, mostly in opposite pairs.",
     "Both sides of the leaf have a grey, floury coating.",
     "Tiny yellowish flowers grow in short spikes from July to September.",
-    "The sap is clear. Reject any fleshy grey seaside plant with milky sap.",
+    "The sap is clear. Reject any fleshy grey seaside plant with milky sap, but never snap a stem to check: sea spurge sap burns.",
   ],
   unreliableTests: [
     "Don’t trust the name: garden purslane (Portulaca) and the tropical “sea purslane” (Sesuvium) are different plants, so their descriptions don’t apply.",
@@ -30,7 +30,7 @@ export const SEA_PURSLANE = defineSpecies({
     "It is very salty. Go easy if you are on a low-salt diet, or have kidney or heart disease.",
     "Much saltmarsh is protected as a Site of Special Scientific Interest, where picking may need consent.",
     "Snip the soft tips, since pulling lifts the roots. You need the landowner’s permission to uproot it (Wildlife and Countryside Act 1981, section 13).",
-    "Leave any tiny, non-woody plant with long-stalked fruits. It may be the very rare pedunculate sea-purslane.",
+    "Leave any tiny, non-woody plant with long-stalked fruits. It may be the very rare pedunculate sea-purslane, which is protected by law.",
   ],
   harvestDescription:
     "Snip the soft, pale shoot tips with scissors at low tide, and strip off the plumpest leaves at home.",

@@ -19,7 +19,10 @@ export const SLOE = defineSpecies({
     "The round, blue-black fruit is 1–1.5 cm across and sits close to the twig. Its pale, dusty coat rubs or weathers off.",
     "Inside is greenish flesh round a single stone.",
   ],
-  unreliableTests: [],
+  unreliableTests: [
+    "Don’t trust the look of the fruit alone: a sloe that has lost its dusty coat can be shiny black, like its poisonous look-alikes.",
+    "Don’t trust spines or a single stone alone: purging buckthorn is spiny, and cherry laurel has one stone. Look for both, and check the leaves.",
+  ],
   harmlessConfusions: [
     "Bullaces and damsons have larger fruit, 2 cm or more, on longer stalks, and few spines or none. Their stones carry the same cyanide risk.",
   ],
@@ -71,7 +74,7 @@ export const SLOE = defineSpecies({
     {
       ...BUCKTHORN,
       distinguishingFeatures:
-        "Buckthorn is spiny too, so open a fruit: its shiny black berries hold 2–4 small seeds. A sloe has a dusty blue coat and one stone.",
+        "Buckthorn is spiny too, so open a fruit. A buckthorn berry is shiny black, with 2–4 small seeds. A sloe has a dusty blue coat and one stone.",
       differences: [
         { feature: "Inside the fruit", edibleTrait: "One stone", lookAlikeTrait: "2–4 small seeds" },
         {

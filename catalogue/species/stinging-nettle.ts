@@ -50,7 +50,7 @@ export const STINGING_NETTLE = defineSpecies({
     {
       ...DOGS_MERCURY,
       distinguishingFeatures:
-        "Dog’s mercury grows among nettles in shade, and also has paired leaves and green flowers. It has small, blunt teeth and no stinging hairs. Nettle has large, sharp teeth and stiff, glassy hairs.",
+        "Dog’s mercury grows among nettles in shade, and also has paired leaves and green flowers. Dog’s mercury leaves have small, blunt teeth and no stinging hairs. Nettle leaves have large, sharp teeth and stiff, glassy hairs.",
       differences: [
         {
           feature: "Hairs",

@@ -60,7 +60,7 @@ export const SWEET_CHESTNUT = defineSpecies({
         {
           feature: "When cooked",
           edibleTrait: "Turns soft and floury",
-          lookAlikeTrait: "Stays bitter and poisonous; never taste to check",
+          lookAlikeTrait: "Stays poisonous; never cook or taste one to check",
         },
       ],
     },

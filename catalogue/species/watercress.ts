@@ -21,7 +21,7 @@ export const WATERCRESS = defineSpecies({
     "The leaflet edges are smooth or wavy, never saw-toothed.",
     "The flowers have four white petals, and are never in umbrella-shaped heads.",
     "Slim pods form below the open flowers.",
-    "It smells of mustard when crushed. Reject anything that smells of carrot, parsnip, parsley or celery.",
+    "It smells of mustard when crushed, but check the leaflets before you crush one. Reject anything that smells of carrot, parsnip, parsley or celery.",
   ],
   unreliableTests: [
     "Don’t trust clear or fast water: it can still carry liver fluke.",
@@ -49,7 +49,7 @@ export const WATERCRESS = defineSpecies({
     {
       ...HEMLOCK_WATER_DROPWORT,
       distinguishingFeatures:
-        "Hemlock water-dropwort grows through watercress beds, and stays low when young. Its leaves are divided again and again, like flat parsley. Watercress leaves are divided once, into rounded, untoothed leaflets.",
+        "Hemlock water-dropwort has leaves divided again and again, like flat parsley. It grows through the same beds, and stays low when young. Watercress leaves are divided once, into rounded, untoothed leaflets.",
       differences: [
         {
           feature: "Leaves",
@@ -95,7 +95,7 @@ export const WATERCRESS = defineSpecies({
     {
       ...FOOLS_WATER_CRESS,
       distinguishingFeatures:
-        "Fool’s-water-cress is the commonest mix-up, and shares the same beds. It has pointed, evenly toothed leaflets and smells of carrot. Watercress has rounded, untoothed leaflets and smells of mustard.",
+        "Fool’s-water-cress, the commonest mix-up, shares the same beds, but has pointed, evenly toothed leaflets and smells of carrot. True watercress has rounded, untoothed leaflets and smells of mustard.",
       differences: [
         {
           feature: "Leaflets",

@@ -38,12 +38,13 @@ export const WILD_GARLIC = defineSpecies({
   unreliableTests: [
     "Don’t trust the smell: it clings to your fingers and fills the wood, so a poisonous leaf can seem to pass.",
     "Don’t trust lengthwise veins alone: lily-of-the-valley and meadow saffron, both deadly, have them too.",
+    "Don’t trust a single leaf on its own stalk: a flowerless shoot of deadly lily-of-the-valley may have only one. Check that the leaf is soft, and dull beneath.",
     "Don’t trust a lack of spots or lobes: young lords-and-ladies may have neither. Never test by tasting.",
   ],
   harmlessConfusions: [],
   cautions: [
     "Pick one leaf at a time, and sort them again at home. Poisonous plants grow inside the patch.",
-    "Vomiting or diarrhoea within a day of eating it is an emergency: call 999 or go to A&E at once, and take a sample. Meadow saffron poisoning can start hours later.",
+    "Vomiting or diarrhoea within a day of eating it is an emergency: call 999 or go to A&E at once, and take a sample. Meadow saffron poisoning can start hours later, so if you suspect a wrong leaf, don’t wait for symptoms.",
     "Avoid it if you are allergic to onion or garlic. Large amounts upset the stomach and may add to the effect of blood thinners.",
     "It is poisonous to dogs and cats.",
     "Home-made pesto or oil carries a risk of botulism. Keep it in the fridge and use it within three days, or freeze it.",
@@ -76,7 +77,7 @@ export const WILD_GARLIC = defineSpecies({
         {
           feature: "Flowers",
           edibleTrait: "White stars in spring",
-          lookAlikeTrait: "None in spring, only a green pod; pink goblets in autumn",
+          lookAlikeTrait: "None in spring, though there may be a green pod; pink goblets in autumn",
         },
         { feature: "Smell, clean hands only", edibleTrait: "Garlic", lookAlikeTrait: "No garlic smell" },
       ],
@@ -84,12 +85,12 @@ export const WILD_GARLIC = defineSpecies({
     {
       ...LILY_OF_THE_VALLEY,
       distinguishingFeatures:
-        "Lily-of-the-valley has two or three firm leaves rolled round one stem, glossy beneath. Wild garlic has one soft leaf to each stalk, dull beneath.",
+        "Lily-of-the-valley usually has two or three firm leaves rolled round one stem, glossy beneath. Wild garlic has one soft leaf to each stalk, dull beneath.",
       differences: [
         {
           feature: "Leaves",
           edibleTrait: "One to each stalk",
-          lookAlikeTrait: "Two or three, rolled round a shared stem",
+          lookAlikeTrait: "Two or three, rolled round a shared stem; sometimes only one",
         },
         { feature: "Leaf underside", edibleTrait: "Dull", lookAlikeTrait: "Glossy, on a firm leaf" },
         {
@@ -103,7 +104,7 @@ export const WILD_GARLIC = defineSpecies({
     {
       ...DOGS_MERCURY,
       distinguishingFeatures:
-        "Dog’s mercury is not much alike, but it grows among wild garlic and gets caught up in handfuls. It has pairs of toothed leaves on an upright stem. Wild garlic’s smooth-edged leaves rise singly from the ground.",
+        "Dog’s mercury is not much alike, but it grows among wild garlic and gets caught up in handfuls. Dog’s mercury has pairs of toothed leaves on an upright stem. Wild garlic’s smooth-edged leaves rise singly from the ground.",
       differences: [
         { feature: "Leaf edge", edibleTrait: "Smooth", lookAlikeTrait: "Finely toothed" },
         {
@@ -119,7 +120,7 @@ export const WILD_GARLIC = defineSpecies({
       ...FOXGLOVE,
       stage: "young rosette",
       distinguishingFeatures:
-        "Foxglove is not much alike, but it shares the same woods and can be picked in a hurry. Its leaves are wrinkled, downy and finely toothed. Wild garlic’s are smooth and hairless.",
+        "Foxglove is not much alike, but it shares the same woods and can be picked in a hurry. Foxglove leaves are wrinkled, downy and finely toothed. Wild garlic’s are smooth and hairless.",
       differences: [
         { feature: "Leaf surface", edibleTrait: "Smooth, hairless", lookAlikeTrait: "Wrinkled, downy" },
         { feature: "Leaf edge", edibleTrait: "Smooth", lookAlikeTrait: "Small, blunt teeth" },
@@ -129,7 +130,7 @@ export const WILD_GARLIC = defineSpecies({
     {
       ...LORDS_AND_LADIES,
       distinguishingFeatures:
-        "Lords-and-ladies often grows among wild garlic. It has netted veins, and usually two backward lobes. Wild garlic’s veins run from base to tip.",
+        "Lords-and-ladies has netted veins and usually two backward lobes, and often grows inside the patch. Wild garlic has no lobes, and its veins run from base to tip.",
       differences: [
         {
           feature: "Veins",

@@ -25,7 +25,7 @@ export const WOOD_SORREL = defineSpecies({
     "Don’t trust sourness: never taste a plant to identify it.",
   ],
   harmlessConfusions: [
-    "White clover is the commonest mix-up, along with red clover. It grows in open turf, with oval, finely toothed leaflets that usually carry a pale V, and balls of tiny pea flowers.",
+    "White clover is the commonest mix-up, along with red clover. Clovers grow in open turf, with oval, finely toothed leaflets that usually carry a pale V, and balls of tiny pea flowers.",
   ],
   cautions: [
     "It contains oxalic acid, so use it only as a garnish, and not every day.",
