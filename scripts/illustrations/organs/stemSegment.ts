@@ -1,0 +1,62 @@
+import type { Vector3 } from "three";
+import { FULL_TURN, createFrame, getRadialVector, movePoint } from "../geometry/frame";
+import { computeSmoothstep } from "../geometry/interpolation";
+import { sampleNoise } from "../geometry/noise";
+import { type Scene, type Surface, addSurface } from "../rendering/scene";
+import type { Attachment } from "./attachment";
+import { type SolidStyle, addLongitudinalStrokes, addRingOutline } from "./markings";
+import { GREEN_OUTLINE, STEM_RAMP } from "./palette";
+import { addSolidHatching, shadeSolid } from "./solidShader";
+
+export interface StemSegmentOptions extends Attachment, SolidStyle {
+  length: number;
+  radius: number;
+  crossSection: "round" | "square";
+}
+
+const CORNER_COUNT = 4;
+const CORNER_ROTATION = 0.25;
+/** Superellipse exponents: 1 is a square with its corners on the axes, and 2 is a circle. */
+const EXPONENTS = { round: 2, square: 1.04 };
+
+function computeSurfacePoint(options: StemSegmentOptions, u: number, v: number): Vector3 {
+  const frame = createFrame(options.axis);
+  const exponent = EXPONENTS[options.crossSection];
+  const azimuth = v * FULL_TURN;
+  const norm = (Math.abs(Math.cos(azimuth)) ** exponent + Math.abs(Math.sin(azimuth)) ** exponent) ** (1 / exponent);
+  const center = movePoint(options.origin, frame.forward, u * options.length);
+  return movePoint(center, getRadialVector(frame, azimuth + CORNER_ROTATION), options.radius / norm);
+}
+
+function addEndFace(scene: Scene, wall: Surface, center: Vector3): void {
+  const face = addSurface(scene, {
+    uCount: 6,
+    vCount: wall.vCount,
+    getPoint: (u, v) => center.clone().lerp(wall.getPoint(1, v), u),
+    shadeFragment({ u, x, y }) {
+      const tone = 0.05 + 0.4 * computeSmoothstep(0.62, 0.9, u) + 0.06 * sampleNoise(x / 3, y / 3);
+      return { color: STEM_RAMP(tone), tone };
+    },
+  });
+  addRingOutline(scene, face, 1, GREEN_OUTLINE);
+}
+
+/** Adds a magnified stem piece with a transverse cut at its tip. Square corners are at v = 0, 0.25, 0.5 and 0.75. */
+export function addStemSegment(scene: Scene, options: StemSegmentOptions): { surface: Surface; tip: Vector3 } {
+  const style = { outline: GREEN_OUTLINE, ...options };
+  const surface = addSurface(scene, {
+    uCount: 40,
+    vCount: 64,
+    getPoint: (u, v) => computeSurfacePoint(options, u, v),
+    shadeFragment: (fragment) => shadeSolid(style, options.radius, fragment),
+    outline: style.outline,
+  });
+  const tip = movePoint(options.origin, options.axis.clone().normalize(), options.length);
+  addEndFace(scene, surface, tip);
+  addRingOutline(scene, surface, 0, style.outline);
+  addSolidHatching(scene, surface, style, options.radius);
+  if (options.crossSection === "square") {
+    addLongitudinalStrokes(scene, surface, CORNER_COUNT, { ...style.outline, kind: "outline" });
+  }
+  return { surface, tip };
+}
