@@ -1,0 +1,191 @@
+import { Vector3 } from "three";
+import type { PathInput } from "../geometry/curve";
+import { createDirection, movePoint, offsetPoint } from "../geometry/frame";
+import { interpolateValues } from "../geometry/interpolation";
+import { createRandom } from "../geometry/random";
+import { getTipAttachment, tiltTowardsViewer } from "../organs/attachment";
+import type { BladeStyle } from "../organs/blade/bladeStyle";
+import { BASE_LEAF, GREEN_SEPAL, WHITE_PETAL } from "../organs/blade/presets";
+import { PROFILES } from "../organs/blade/profiles";
+import { addCyme } from "../organs/cyme";
+import { addFloret, addFlower, addWhorl } from "../organs/flower";
+import { addOvoid } from "../organs/fruit";
+import { addHairs } from "../organs/hairs";
+import { addUmbel } from "../organs/inflorescence";
+import { addLeaf } from "../organs/leaf";
+import { BRIGHT_LEAF_RAMP, BROWN_RAMP, FINE_OUTLINE, GREEN_OUTLINE, YELLOW_RAMP } from "../organs/palette";
+import { addRoots } from "../organs/roots";
+import { arrangeAlongStem } from "../organs/shoot";
+import { type Stem, type StemStyle, addStem } from "../organs/stem";
+import { createRamp } from "../rendering/color";
+import type { PlantIllustration, Scene } from "../rendering/scene";
+
+const STEM: StemStyle = {
+  ramp: createRamp("#eef0d4 #c4d09c #94aa74 #627a50 #3a4c32"),
+  outline: { ...GREEN_OUTLINE, width: 1 },
+};
+const SEGMENT: BladeStyle = {
+  ...BASE_LEAF,
+  profile: [
+    "0,0.018 0.1,0.018! 0.13,0.1! 0.1,0.19! 0.17,0.135! 0.27,0.25! 0.22,0.115! 0.3,0.11! 0.2,0.07! 0.17,0.018!",
+    "0.33,0.018! 0.39,0.11! 0.38,0.21! 0.44,0.145! 0.57,0.26! 0.49,0.12! 0.58,0.11! 0.45,0.07! 0.41,0.018!",
+    "0.56,0.018! 0.65,0.09! 0.66,0.17! 0.7,0.115! 0.82,0.17! 0.72,0.07! 0.64,0.018!",
+    "0.76,0.018! 0.84,0.075! 0.94,0.1! 0.84,0.018! 0.91,0.026! 1,0",
+  ].join(" "),
+  veinCount: 0,
+  veinOpacity: 0,
+  veinStrokeOpacity: 0,
+  hatchOpacity: 0,
+  cellSize: undefined,
+  ramp: BRIGHT_LEAF_RAMP,
+  outline: { color: "#22381e", width: 0.4, opacity: 0.8 },
+  relief: 0,
+  shadowStrength: 0.5,
+};
+const RAY: BladeStyle = {
+  ...WHITE_PETAL,
+  profile: "0,0.25 0.25,0.78 0.6,1 0.88,0.84 0.97,0.56 0.9,0.32! 0.98,0.18 1,0",
+  aspectRatio: 1.05,
+};
+const DISC_RAMP = createRamp("#fffce4 #f6ebb4 #dfcc84 #b09c58 #74643a");
+const PINNA_SPACING = 17;
+const PINNA_SCALES = [0.4, 0.8, 1, 0.9, 0.35];
+/** Stem fraction, remaining path and half-width of each stem leaf. */
+const LEAVES: [number, string, number][] = [
+  [0.01, "430,960,40 250,925,60 70,1010,60", 56],
+  [0.03, "690,900,-40 900,775,-50 1130,790,-50", 56],
+  [0.16, "450,795,-30 300,705,-50 125,700,-60", 54],
+  [0.32, "700,700,30 860,610,40 1040,625,40", 48],
+  [0.48, "480,610,20 340,540,30 190,470,30", 42],
+  [0.64, "720,510,-20 880,465,-30", 30],
+  [0.74, "510,462,30 400,432,40", 24],
+];
+/** Stem fraction, disc center and disc radius of each branch of the corymb. */
+const BRANCHES: [number, Vector3, number][] = [
+  [0.64, new Vector3(890, 175, 0), 115],
+  [0.74, new Vector3(335, 170, 10), 115],
+  [0.82, new Vector3(715, 185, 110), 105],
+  [0.89, new Vector3(510, 180, 110), 105],
+  [0.95, new Vector3(745, 122, -50), 135],
+  [0.995, new Vector3(520, 116, -50), 140],
+];
+
+function addWoollyStem(scene: Scene, path: PathInput, radii: number[]): Stem {
+  const stem = addStem(scene, { ...STEM, path, radii, grooveCount: Math.round(radii[0]) });
+  addHairs(scene, stem, { count: Math.round(stem.length * 0.8), length: 6, slant: 0.5, opacity: 0.45 });
+  addHairs(scene, stem, {
+    count: Math.round(stem.length * radii[0] * 0.2),
+    length: 7,
+    slant: 0.6,
+    color: "#ffffff",
+    opacity: 0.85,
+  });
+  return stem;
+}
+
+/** Adds a narrow leaf whose dissected pinnae lie in several planes. */
+function addYarrowLeaf(scene: Scene, path: PathInput, halfWidth: number): void {
+  const rachis = addStem(scene, { ...STEM, path, radii: [halfWidth / 14, 1] });
+  const nodeCount = Math.round(rachis.length / (PINNA_SPACING * (0.5 + halfWidth / 60)));
+  for (const node of arrangeAlongStem(rachis, {
+    arrangement: "opposite",
+    nodeCount,
+    range: [0.05, 0.99],
+    angles: [75, 68, 62, 38],
+  })) {
+    const getRandom = createRandom(node.origin, node.axis);
+    const length = halfWidth * interpolateValues(PINNA_SCALES, node.fraction) * getRandom(1.05, 1.3);
+    const blade = { ...SEGMENT, toneOffset: getRandom(0.1, 0.26) };
+    addLeaf(scene, { origin: node.origin, axis: offsetPoint(node.axis, 0, 0, getRandom(-0.5, 0.5)), blade, length });
+  }
+  addLeaf(scene, { ...getTipAttachment(rachis), blade: SEGMENT, length: halfWidth * 0.4 });
+}
+
+function addCorymbBranch(scene: Scene, start: Vector3, center: Vector3, radius: number): void {
+  const lateralOffset = center.x - start.x;
+  const fork = offsetPoint(center, -lateralOffset * 0.3, 135, -center.z * 0.3);
+  const middle = offsetPoint(start.clone().lerp(fork, 0.5), lateralOffset * 0.05, 8);
+  addWoollyStem(scene, [start, middle, fork], [4.4, 3.2]);
+  const head = { origin: fork, center, radius, axis: createDirection(lateralOffset / 24, 0.45) };
+  for (const tip of addCyme(scene, {
+    ...head,
+    tipCount: 26,
+    branchCount: 2,
+    pedicelRadius: 1.2,
+    contraction: 0.03,
+    stalk: { ramp: STEM.ramp },
+  })) {
+    addOvoid(scene, {
+      ...STEM,
+      center: offsetPoint(tip.origin, 0, 11, -10),
+      radius: 6.5,
+      elongation: 1.8,
+      outline: FINE_OUTLINE,
+    });
+    const petal = { ...RAY, veinCount: 1, outline: { ...RAY.outline, width: 0.65 } };
+    addFlower(scene, {
+      ...tiltTowardsViewer(tip, 0.7),
+      petal,
+      petalCount: 5,
+      radius: 21.5,
+      centerRatio: 0.28,
+      centerRamp: DISC_RAMP,
+      elevations: [8, -4],
+    });
+  }
+}
+
+function addHeadDetail(scene: Scene, origin: Vector3): void {
+  const axis = createDirection(8, 1.1);
+  const base = offsetPoint(origin, -14, 125, -90);
+  const bract = {
+    ...GREEN_SEPAL,
+    profile: PROFILES.elliptic,
+    aspectRatio: 0.4,
+    marginColor: "#7a5430",
+    marginOpacity: 0.9,
+  };
+  addWoollyStem(scene, [offsetPoint(base, -6, 30), base], [5, 6]);
+  [100, 70, 42].forEach((length, index) => {
+    addWhorl(scene, {
+      origin: base,
+      axis: createDirection(7),
+      blade: bract,
+      count: 6,
+      length,
+      baseRadius: 3 + index * 2,
+      phase: index / 2,
+      elevations: [66 - index * 12, 88 - index * 6],
+      jitter: 2,
+    });
+  });
+  addWhorl(scene, { origin, axis, blade: RAY, count: 5, length: 68, baseRadius: 22, elevations: [8, -6], phase: 0.02 });
+  for (const tip of addUmbel(scene, {
+    origin: movePoint(origin, axis, -8),
+    axis,
+    rayCount: 14,
+    rayLength: 30,
+    rayRadius: 4,
+    spread: 58,
+    stalk: { ramp: DISC_RAMP },
+  })) {
+    addFloret(scene, { ...tiltTowardsViewer(tip, 0.6), radius: 10, ramp: DISC_RAMP, centerRamp: YELLOW_RAMP });
+  }
+}
+
+function composeScene(scene: Scene): void {
+  const stem = addWoollyStem(scene, "560,1070 566,830 602,560 612,330", [10, 8, 6.5, 4]);
+  for (const [t, path, halfWidth] of LEAVES) addYarrowLeaf(scene, [stem.getPoint(t), path], halfWidth);
+  for (const [t, center, radius] of BRANCHES) addCorymbBranch(scene, stem.getPoint(t), center, radius);
+  const rhizome = addStem(scene, {
+    path: [stem.getPoint(0.01), "535,1096 450,1104 350,1092"],
+    radii: [11, 8, 4],
+    ramp: BROWN_RAMP,
+    hasRoundedTip: true,
+  });
+  for (const t of [0.15, 0.45, 0.8])
+    addRoots(scene, { origin: rhizome.getPoint(t), count: 5, length: 43, spread: 10, radius: 2, ramp: BROWN_RAMP });
+  addHeadDetail(scene, new Vector3(1030, 995, 90));
+}
+
+export default { composeScene, thumbnailRegion: { left: 190, top: 30, size: 660 } } satisfies PlantIllustration;
