@@ -18,7 +18,7 @@ export default function IllustrationHeader({
       <Pressable
         accessible={false}
         onPress={onExpand}
-        style={({ pressed }) => [tw`aspect-6/5 w-full p-2`, pressed && tw`opacity-80`]}
+        style={({ pressed }) => [tw`aspect-7/5 w-full p-2`, pressed && tw`opacity-80`]}
       >
         <PlantIllustration illustrationId={illustrationId} />
       </Pressable>

@@ -4,6 +4,8 @@ import { View } from "react-native";
 import AppText from "@/components/ui/AppText";
 import { useTheme } from "@/hooks/useTheme";
 
+const SHOWN_OTHER_NAME_COUNT = 2;
+
 type PlantTitleProps = {
   name: string;
   scientificName: string;
@@ -14,6 +16,8 @@ type PlantTitleProps = {
 
 export default function PlantTitle({ name, scientificName, otherNames, children }: PlantTitleProps): ReactNode {
   const { tw } = useTheme();
+  const otherNamesText = otherNames.slice(0, SHOWN_OTHER_NAME_COUNT).join(", ");
+
   return (
     <View>
       <AppText role="heading" variant="display">
@@ -21,12 +25,8 @@ export default function PlantTitle({ name, scientificName, otherNames, children 
       </AppText>
       <AppText face="italic" color="foreground-secondary">
         {scientificName}
+        {otherNamesText !== "" && <AppText color="foreground-secondary"> · {otherNamesText}</AppText>}
       </AppText>
-      {otherNames.length > 0 && (
-        <AppText variant="secondary" color="foreground-secondary" style={tw`mt-1`}>
-          Also called {otherNames.join(", ")}
-        </AppText>
-      )}
       <View style={tw`mt-2.5 flex-row flex-wrap gap-2`}>{children}</View>
     </View>
   );

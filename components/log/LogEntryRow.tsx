@@ -20,7 +20,7 @@ export default function LogEntryRow({ entry, isFirst, isLast, onDelete }: LogEnt
   const [isSwipedOpen, setIsSwipedOpen] = useState(false);
 
   function openEntry(): void {
-    if (!isSwipedOpen) navigation.navigate("LogEntryEditor", { entryId: entry.id });
+    navigation.navigate("LogEntryEditor", { entryId: entry.id });
   }
 
   function deleteEntry(): void {

@@ -31,7 +31,7 @@ export default function StoredPhoto({ fileName }: StoredPhotoProps): ReactNode {
       // A disk cache would keep a copy after the photo is deleted.
       cachePolicy="memory"
       onError={() => setFailedFileName(fileName)}
-      style={tw`flex-1 rounded-xl`}
+      style={tw`flex-1 rounded-xl bg-primary-container`}
     />
   );
 }
