@@ -3,7 +3,7 @@ import dayjs from "dayjs";
 import { BillingError, type BillingService, type Entitlement, type Plan, type PlanId } from "@/lib/billingTypes";
 import { INACTIVE_ENTITLEMENT } from "@/lib/entitlementPolicy";
 
-const RESPONSE_DELAY_MS = 300;
+export const RESPONSE_DELAY_MS = 300;
 const SLOW_RESPONSE_DELAY_MS = 10_000;
 
 const SAMPLE_PLANS: Plan[] = [

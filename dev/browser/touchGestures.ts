@@ -1,6 +1,8 @@
 import type { Locator } from "@playwright/test";
 
 const MOVE_STEP_COUNT = 12;
+/** Releasing while moving starts a fling, and Chromium ignores the tap that follows one. */
+const RELEASE_DELAY_MS = 200;
 
 /** Horizontal offsets in pixels from the centre of the element. */
 type TouchPath = { startOffset: number; endOffset: number };
@@ -19,6 +21,7 @@ async function dispatchTouchPaths(target: Locator, paths: TouchPath[]): Promise<
     }));
     await session.send("Input.dispatchTouchEvent", { type: step === 0 ? "touchStart" : "touchMove", touchPoints });
   }
+  await target.page().waitForTimeout(RELEASE_DELAY_MS);
   await session.send("Input.dispatchTouchEvent", { type: "touchEnd", touchPoints: [] });
 }
 

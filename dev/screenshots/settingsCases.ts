@@ -52,7 +52,7 @@ export const SETTINGS_CASES: ScreenshotCase[] = [
   { name: "terms", tab: "Settings", steps: ["Terms"] },
 
   { name: "backup", tab: "Settings", query: { finds: "8" }, steps: [/^Back up/] },
-  { name: "backup-empty", tab: "Settings", steps: [/^Back up/] },
+  { name: "backup-empty", tab: "Settings", steps: [/^Back up/, revealText("Nothing to back up yet")] },
   {
     name: "backup-created",
     tab: "Settings",

@@ -52,6 +52,7 @@ async function captureScreenshot(page: Page, profile: Profile, screenshotCase: S
     await (typeof step === "function" ? step(page) : pressButton(page, step));
   }
 
+  if (!name.endsWith("-loading")) await page.getByLabel(/^Loading/).waitFor({ state: "hidden" });
   await page.waitForTimeout(RENDER_DELAY_MS);
   await page.screenshot({ path: `output/screenshots/${profile.name}/${name}.png` });
 }

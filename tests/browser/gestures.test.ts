@@ -1,5 +1,6 @@
 import { expect, test } from "@playwright/test";
 
+import { ILLUSTRATION_CAPTIONS } from "@/catalogue/illustrationCaptions";
 import { openPreview, openTab, pressButton } from "@/dev/browser/previewPage";
 import { pinchOpen, swipeLeft } from "@/dev/browser/touchGestures";
 
@@ -45,7 +46,7 @@ test("a pinch enlarges the full-screen illustration", async ({ page }) => {
   await openPreview(page);
   await pressButton(page, /^Blackberry,/);
   await pressButton(page, "View full screen");
-  const illustration = page.getByRole("img", { name: /^Blackberry/ });
+  const illustration = page.getByRole("img", { name: ILLUSTRATION_CAPTIONS.blackberry });
 
   await pinchOpen(illustration);
 
