@@ -12,7 +12,7 @@ export const ILLUSTRATION_CAPTIONS: Record<string, string> = {
   cleavers:
     "Cleavers: scrambling stems with rings of narrow leaves. Details: the square hooked stem, a flower and paired fruits.",
   "common-sorrel":
-    "Common sorrel: oblong leaves with two sharp, backward tails, and rusty spikes. Details: a winged fruit and its nut.",
+    "Common sorrel: oblong leaves with two sharp, backward tails, and rusty spikes. Details: three-winged fruits and a nut.",
   cowbane:
     "Cowbane: narrow saw-toothed leaflets, white flower heads and a rootstock cut to show its chambers. Detail: a fruit.",
   "crab-apple":
@@ -30,7 +30,7 @@ export const ILLUSTRATION_CAPTIONS: Record<string, string> = {
   elderflower:
     "Elderflower: a flat cream head on forking stalks, paired leaves and a warty, woody twig. Detail: one flower.",
   foxglove:
-    "Foxglove: a second-year flower spike and the first-year rosette. Detail: a leaf’s grey underside and winged stalk.",
+    "Foxglove: a second-year flower spike and the downy first-year rosette. Detail: a grey leaf underside and winged stalk.",
   "garlic-mustard":
     "Garlic mustard: toothed, alternate leaves, white flowers and pods, beside a first-year rosette. Detail: one flower.",
   "giant-hogweed":
@@ -46,9 +46,9 @@ export const ILLUSTRATION_CAPTIONS: Record<string, string> = {
   "horse-chestnut":
     "Horse-chestnut: hand-shaped leaves and a short-spiked husk. Details: an open husk and a round, pale-patched conker.",
   "lily-of-the-valley":
-    "Lily of the valley: two leaves sheathed together, white bells and a creeping rhizome. Detail: its late-summer berries.",
+    "Lily-of-the-valley: two leaves sheathed together, white bells and a creeping rhizome. Detail: its late-summer berries.",
   "lords-and-ladies":
-    "Lords-and-ladies in spring: arrow-shaped, net-veined leaves and hooded spike. Detail: its late-summer berries.",
+    "Lords-and-ladies: net-veined arrow leaves, a plain young leaf (lower right) and hooded spike. Detail: summer berries.",
   mallow:
     "Mallow: a hairy stem with lobed leaves and mauve flowers of five notched, striped petals. Detail: the disc-like fruit.",
   "marsh-samphire":
@@ -69,7 +69,7 @@ export const ILLUSTRATION_CAPTIONS: Record<string, string> = {
     "Sea purslane: a woody stem, paired silvery leaves and yellowish flower spikes. Details: a mealy leaf and a fruit.",
   sloe: "Sloe: a dark spiny branch with toothed leaves and blue-black fruit. Details: blossom on a bare twig and the one stone.",
   "stinging-nettle":
-    "Stinging nettle: paired, saw-toothed leaves and green tassels, beside a young top. Detail: the stinging hairs.",
+    "Stinging nettle: paired, toothed leaves and green tassels, beside a young top. Detail: square stem and stinging hairs.",
   "sweet-chestnut":
     "Sweet chestnut: long saw-toothed leaves and a densely spiny husk. Details: an open husk and pointed, tasselled nuts.",
   watercress:
@@ -85,6 +85,6 @@ export const ILLUSTRATION_CAPTIONS: Record<string, string> = {
   "woody-nightshade":
     "Woody nightshade: leaves lobed at the base, purple and yellow flowers and egg-shaped berries. Detail: a halved berry.",
   yarrow:
-    "Yarrow: narrow feathery leaves and a flat cluster on stalks from different heights. Detail: one tiny daisy head.",
+    "Yarrow: woolly stem, feathery leaves and a flat cluster on stalks from different heights. Detail: one tiny daisy head.",
   yew: "Yew: flat dark needles in two rows and open red cups. Details: both sides of a needle and a cup with its one seed.",
 };

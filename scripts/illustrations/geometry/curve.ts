@@ -6,14 +6,14 @@ import { sampleRange } from "./interpolation";
 export type PathInput = string | (string | Vector3)[];
 
 /** Parameterised by arc length over t in [0, 1]; `getPoint` extrapolates linearly outside that range. */
-export interface Curve {
+export type Curve = {
   length: number;
   /** The value of t at each control point. */
   nodeParameters: number[];
   getNode(index: number): Vector3;
   getPoint(t: number): Vector3;
   getFrame(t: number, rollDegrees?: number): Frame;
-}
+};
 
 const SAMPLE_SPACING = 3;
 const MINIMUM_SAMPLE_COUNT = 8;

@@ -1,11 +1,11 @@
 import { MathUtils, Vector3 } from "three";
 
 /** Orthonormal basis. */
-export interface Frame {
+export type Frame = {
   forward: Vector3;
   side: Vector3;
   normal: Vector3;
-}
+};
 
 export const FULL_TURN = 2 * Math.PI;
 export const GOLDEN_ANGLE = Math.PI * (3 - Math.sqrt(5));

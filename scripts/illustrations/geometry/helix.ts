@@ -3,7 +3,7 @@ import { type PathInput, createCurve } from "./curve";
 import { FULL_TURN, VIEW_AXIS, createFrame, getRadialVector, movePoint } from "./frame";
 import { interpolateValues, sampleRange } from "./interpolation";
 
-export interface HelixOptions {
+export type HelixOptions = {
   axisPath: PathInput;
   /** Distances from the axis, from base to tip. */
   radii: number[];
@@ -11,7 +11,7 @@ export interface HelixOptions {
   turns: number[];
   /** Tilts each turn towards the viewer, so that it projects as a loop instead of a zigzag. */
   tilt?: number;
-}
+};
 
 const SEGMENT_COUNT = 160;
 

@@ -5,11 +5,11 @@ import type { Scene, StrokeStyle } from "../rendering/scene";
 import type { Attachment } from "./attachment";
 import { addOvoid } from "./fruit";
 
-export interface AntherRingOptions extends Attachment {
+export type AntherRingOptions = Attachment & {
   radius: number;
   antherRadius: number;
   ramp: ColorRamp;
-}
+};
 
 const ANTHER_COUNT = 5;
 const OUTLINE: StrokeStyle = { color: "#6b5420", width: 0.3, opacity: 0.4 };

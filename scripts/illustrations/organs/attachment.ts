@@ -5,22 +5,22 @@ import type { Scene } from "../rendering/scene";
 import { type Stem, type StemOptions, addStem } from "./stem";
 
 /** Where an organ starts and the direction in which it points; spread it into the organ's options. */
-export interface Attachment {
+export type Attachment = {
   origin: Vector3;
   axis: Vector3;
-}
+};
 
-export interface OrderedAttachment extends Attachment {
+export type OrderedAttachment = Attachment & {
   /** From 0 (lowest or central) to 1 (highest or outermost). */
   fraction: number;
-}
+};
 
-export interface StalkOptions extends Omit<StemOptions, "path"> {
+export type StalkOptions = Omit<StemOptions, "path"> & {
   start: Vector3;
   end: Vector3;
   /** Upward displacement of the midpoint as a fraction of the length; negative values curve the tip upwards. */
   arch?: number;
-}
+};
 
 export function getTipAttachment(curve: Curve): Attachment {
   return { origin: curve.getPoint(1), axis: curve.getFrame(1).forward };

@@ -9,14 +9,14 @@ import { addOvoid } from "./fruit";
 import { type SectionOptions, addSection } from "./section";
 import { addStem } from "./stem";
 
-export interface BerrySectionOptions extends SectionOptions {
+export type BerrySectionOptions = SectionOptions & {
   /** Concentric rings of seeds; `extent` is a fraction of the berry's radius. */
   seedRings: { count: number; extent: number }[];
   seedRadius: number;
   seedRamp: ColorRamp;
   /** Width in pixels of the seedless wall between two locules; omitted for none. */
   septumWidth?: number;
-}
+};
 
 const SEPTUM_COLOR = "#e4c4c8";
 const SEED = { elongation: 1.25, toneOffset: -0.12, shadowStrength: 0.4, outline: { color: "#3c2414", width: 0.8 } };

@@ -2,14 +2,14 @@ import type { Curve } from "../geometry/curve";
 import { createDirection, movePoint, offsetPoint } from "../geometry/frame";
 import { interpolateValues } from "../geometry/interpolation";
 import { createRandom } from "../geometry/random";
+import type { ColorRamp } from "../rendering/color";
+import type { Scene, StrokeStyle } from "../rendering/scene";
 import { type OrderedAttachment, tiltTowardsViewer } from "./attachment";
 import { type FloretOptions, addFloret } from "./flower";
 import { addOvoid } from "./fruit";
 import { arrangeAlongStem } from "./shoot";
-import type { ColorRamp } from "../rendering/color";
-import type { Scene, StrokeStyle } from "../rendering/scene";
 
-export interface ClusteredSpikeStyle {
+export type ClusteredSpikeStyle = {
   /** Distance in pixels between adjacent clusters. */
   spacing: number;
   /** Axis fraction of the first cluster. */
@@ -20,7 +20,7 @@ export interface ClusteredSpikeStyle {
   ramp: ColorRamp;
   /** Each cluster below spike fraction `extent` has one open flower. */
   floret?: Pick<FloretOptions, "petalCount" | "centerRamp"> & { extent: number };
-}
+};
 
 const BUD_OUTLINE: StrokeStyle = { color: "#2f3d1c", width: 0.65 };
 const FLORET_RADIUS_RATIO = 1.5;

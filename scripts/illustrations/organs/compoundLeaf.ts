@@ -8,15 +8,15 @@ import type { BladeStyle } from "./blade/bladeStyle";
 import { type LeafOptions, type LeafStyle, addLeaf } from "./leaf";
 import { type Stem, type StemStyle, addStem } from "./stem";
 
-interface CompoundLeafOptions {
+type CompoundLeafOptions = {
   /** From the base of the petiole to the base of the terminal leaflet. */
   path: PathInput;
   stalk: StemStyle & { radii: number[] };
   /** Degrees by which the leaf's plane turns about its stalk; the underside shows beyond 90. */
   roll?: number;
-}
+};
 
-export interface PinnateLeafOptions extends CompoundLeafOptions {
+export type PinnateLeafOptions = CompoundLeafOptions & {
   leaflet: LeafStyle;
   pairCount: number;
   /** Stalk fractions of the lowest and highest pair. */
@@ -27,9 +27,9 @@ export interface PinnateLeafOptions extends CompoundLeafOptions {
   scales?: number[];
   /** Length multiplier of the terminal leaflet; 0 omits it. */
   terminalScale?: number;
-}
+};
 
-export interface PalmateLeafOptions extends CompoundLeafOptions {
+export type PalmateLeafOptions = CompoundLeafOptions & {
   leaflet: LeafStyle;
   leafletCount: number;
   /** Degrees between the central and the outermost leaflet. */
@@ -38,9 +38,9 @@ export interface PalmateLeafOptions extends CompoundLeafOptions {
   scales?: number[];
   /** Leaflet stalk ratios from the central leaflet outwards. */
   petioleRatios?: number[];
-}
+};
 
-export interface DividedLeafOptions extends CompoundLeafOptions {
+export type DividedLeafOptions = CompoundLeafOptions & {
   /** The ultimate segment. A pinnatifid profile adds one more order of division cheaply. */
   segment: BladeStyle;
   /** Branches shorter than this many pixels are drawn as one segment. */
@@ -53,7 +53,7 @@ export interface DividedLeafOptions extends CompoundLeafOptions {
   branchRatios: number[];
   /** Degrees between a branch and its parent. */
   angle?: number;
-}
+};
 
 const SUBDIVISION = { petioleFraction: 0.26, branchRatios: [0.36, 0.28, 0.17] };
 const LEAFLET_DEPTH_STEP = 0.14;

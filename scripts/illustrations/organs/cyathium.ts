@@ -6,7 +6,7 @@ import { addStalk } from "./attachment";
 import type { BladeStyle } from "./blade/bladeStyle";
 import { GREEN_SEPAL } from "./blade/presets";
 import { addStamens, addWhorl } from "./flower";
-import { GREEN_OUTLINE, FINE_OUTLINE, YELLOW_RAMP } from "./palette";
+import { FINE_OUTLINE, GREEN_OUTLINE, YELLOW_RAMP } from "./palette";
 import { type RevolvedStyle, addRevolvedSurface } from "./revolvedSurface";
 
 const GLAND_RAMP = createRamp("#fbf8c0 #e6e264 #bcc03c #84902c #4c5a1c");

@@ -6,7 +6,7 @@ import type { Scene } from "../rendering/scene";
 import type { Attachment } from "./attachment";
 import { type StemStyle, addStem } from "./stem";
 
-export interface CymeOptions extends Attachment {
+export type CymeOptions = Attachment & {
   /** Center of the disc that the tips cover; `axis` is the disc's normal. */
   center: Vector3;
   radius: number;
@@ -21,7 +21,7 @@ export interface CymeOptions extends Attachment {
   /** Largest random displacement of a tip along `axis`, in pixels. */
   axialJitter?: number;
   stalk?: StemStyle;
-}
+};
 
 const CLUSTERING_ITERATIONS = 4;
 /** A branch's radius is proportional to its tip count raised to this power. */

@@ -13,7 +13,7 @@ import { addRingOutline } from "./markings";
 import { FINE_OUTLINE, IVORY_RAMP, STEM_RAMP, WHITE_RAMP } from "./palette";
 import { addStem } from "./stem";
 
-interface RingOptions extends Attachment {
+type RingOptions = Attachment & {
   count: number;
   length: number;
   baseRadius: number;
@@ -21,22 +21,22 @@ interface RingOptions extends Attachment {
   elevations: [number, number];
   /** Rotation about `axis`, in steps between adjacent parts. */
   phase?: number;
-}
+};
 
-export interface WhorlOptions extends RingOptions {
+export type WhorlOptions = RingOptions & {
   blade: BladeStyle;
   /** Random variation in degrees. */
   jitter?: number;
-}
+};
 
-export interface StamenOptions extends RingOptions {
+export type StamenOptions = RingOptions & {
   antherRamp: ColorRamp;
   antherRadius: number;
   filamentRamp?: ColorRamp;
-}
+};
 
 /** A radially symmetrical flower. Each `…Ratio` is a fraction of the flower's radius. */
-export interface FlowerStyle {
+export type FlowerStyle = {
   petal: BladeStyle;
   petalCount: number;
   elevations?: [number, number];
@@ -46,15 +46,16 @@ export interface FlowerStyle {
   centerRamp?: ColorRamp;
   /** Number of styles (pistil stalks) in the center. */
   styleCount?: number;
-}
+};
 
-export interface FloretOptions extends Attachment {
+export type FloretOptions = Attachment & {
   radius: number;
   petalCount?: number;
+  hasPointedPetals?: boolean;
   ramp?: ColorRamp;
   centerRamp?: ColorRamp;
   outline?: StrokeStyle;
-}
+};
 
 /** Degrees by which each blade of a whorl is pitched, so that neighbours overlap without intersecting. */
 const OVERLAP_ROLL = 11;
@@ -149,6 +150,12 @@ export function addFlower(scene: Scene, options: FlowerStyle & Attachment & { ra
   }
 }
 
+/** Radius fraction of a floret's outline; `position` counts petals, and whole numbers fall between them. */
+function computePetalExtent(position: number, isPointed: boolean = false): number {
+  if (isPointed) return 1 - 0.68 * Math.abs(2 * (position % 1) - 1);
+  return 0.36 + 0.64 * Math.abs(Math.sin(position * Math.PI)) ** 0.6;
+}
+
 /** Adds a tiny flower as one surface, cheap enough to draw in hundreds. Suits a radius of 4 to 16 pixels. */
 export function addFloret(scene: Scene, options: FloretOptions): void {
   const { origin, radius, petalCount = 5, ramp = WHITE_RAMP, centerRamp = STEM_RAMP } = options;
@@ -159,7 +166,7 @@ export function addFloret(scene: Scene, options: FloretOptions): void {
     uCount: 2,
     vCount: petalCount * 8,
     getPoint(u, v) {
-      const extent = 0.36 + 0.64 * Math.abs(Math.sin(v * petalCount * Math.PI)) ** 0.6;
+      const extent = computePetalExtent(v * petalCount, options.hasPointedPetals);
       return movePoint(origin, getElevatedVector(frame, v * FULL_TURN + phase, 12), 0.01 + u * radius * extent);
     },
     shadeFragment({ normal, shadow, u }) {

@@ -10,26 +10,26 @@ import type { Attachment } from "./attachment";
 import { BROWN_OUTLINE } from "./palette";
 import { type GlossyStyle, addSolidHatching, shadeSolid } from "./solidShader";
 
-export interface OvoidStyle extends GlossyStyle {
+export type OvoidStyle = GlossyStyle & {
   radius: number;
   /** Axial radius divided by `radius`. */
   elongation?: number;
   /** Radius multipliers from base to apex. */
   radiusScales?: number[];
-}
+};
 
-export interface Ovoid {
+export type Ovoid = {
   surface: Surface;
   center: Vector3;
   /** The end opposite the stalk, where a calyx attaches. */
   apex: Attachment;
-}
+};
 
-export interface AggregateFruitOptions extends Attachment {
+export type AggregateFruitOptions = Attachment & {
   radius: number;
   ramp: ColorRamp;
   apexRamp?: ColorRamp;
-}
+};
 
 const DEFAULT_AXIS = new Vector3(0.1, 1, 0);
 const DRUPELET_OUTLINE: StrokeStyle = { color: "#241014", width: 0.9 };

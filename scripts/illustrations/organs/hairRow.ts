@@ -5,20 +5,20 @@ import type { Scene, Surface } from "../rendering/scene";
 import { WHITE_RAMP } from "./palette";
 import { addStem } from "./stem";
 
-export interface HairRowStyle {
+export type HairRowStyle = {
   count: number;
   length: number;
   /** Bend towards the start of the row, from 0 (straight) to 1 (hooked). */
   curvature: number;
   /** Basal radius of magnified, solid hairs; when omitted, each hair is one stroke. */
   radius?: number;
-}
+};
 
 /** A row over t in [0, 1]; each hair points from the inner point through the base point. */
-export interface HairRow {
+export type HairRow = {
   getBasePoint(t: number): Vector3;
   getInnerPoint(t: number): Vector3;
-}
+};
 
 const HAIR_STROKE = { color: "#36452a", width: 0.95, opacity: 0.85 };
 const SOLID_HAIR = { ramp: WHITE_RAMP, outline: { ...HAIR_STROKE, width: 0.7 }, toneOffset: -0.2, shadowStrength: 0.2 };

@@ -12,7 +12,7 @@ import { addLongitudinalStrokes } from "./markings";
 import { BLACK_RAMP, IVORY_RAMP } from "./palette";
 import { shadeSolid } from "./solidShader";
 
-export interface HoodedFlowerOptions {
+export type HoodedFlowerOptions = {
   origin: Vector3;
   /** Distance in pixels from the receptacle to the top of the hood. */
   height: number;
@@ -22,7 +22,7 @@ export interface HoodedFlowerOptions {
   lean?: number;
   ramp: ColorRamp;
   outline: StrokeStyle;
-}
+};
 
 /** Maps flower space (x forwards, y down, z lateral, in units of `height`) to the canvas. */
 type PointTransform = (point: Vector3) => Vector3;

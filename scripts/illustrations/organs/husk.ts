@@ -6,16 +6,16 @@ import type { Attachment } from "./attachment";
 import { BROWN_OUTLINE } from "./palette";
 import { type GlossyStyle, shadeSolid } from "./solidShader";
 
-export interface HuskStyle {
+export type HuskStyle = {
   valveCount: number;
   /** Wall thickness as a fraction of the radius. */
   thickness: number;
   exterior: GlossyStyle;
   lining: GlossyStyle;
   spinesPerValve: number;
-}
+};
 
-export interface HuskPlacement {
+export type HuskPlacement = {
   center: Vector3;
   axis: Vector3;
   radius: number;
@@ -23,7 +23,7 @@ export interface HuskPlacement {
   opening: number;
   /** Rotation about `axis`, in valves. */
   phase?: number;
-}
+};
 
 /** u runs from base to apex, v across the valve, and `depth` from the outer face (0) to the inner face (1). */
 type ValveMapping = (u: number, v: number, depth: number) => Vector3;

@@ -9,7 +9,7 @@ import { type WhorlOptions, addWhorl } from "./flower";
 import { type NodeLayout, arrangeAlongStem } from "./shoot";
 import { type StemStyle, addStem } from "./stem";
 
-export interface UmbelStyle {
+export type UmbelStyle = {
   rayCount: number;
   rayLength: number;
   rayRadius: number;
@@ -19,9 +19,9 @@ export interface UmbelStyle {
   flatness?: number;
   stalk?: StemStyle;
   bracts?: Pick<WhorlOptions, "blade" | "count" | "length" | "elevations">;
-}
+};
 
-export interface RacemeOptions extends NodeLayout {
+export type RacemeOptions = NodeLayout & {
   /** From the lowest pedicel to the highest. */
   pedicelLengths: number[];
   pedicelRadius: number;
@@ -30,7 +30,7 @@ export interface RacemeOptions extends NodeLayout {
   /** Pulls every pedicel to the right (positive) or left (negative); 1.5 gives a one-sided raceme. */
   sideBias?: number;
   stalk?: StemStyle;
-}
+};
 
 const RAY_CURVATURE_DEGREES = 9;
 const MAXIMUM_FLAT_SPREAD = 72;

@@ -8,7 +8,7 @@ import { type Blade, type BladeOptions, addBlade } from "./blade/blade";
 import type { BladeStyle } from "./blade/bladeStyle";
 import { type Stem, type StemStyle, addStem } from "./stem";
 
-export interface LeafStyle {
+export type LeafStyle = {
   blade: BladeStyle;
   /** Length of the blade in pixels. */
   length: number;
@@ -19,15 +19,15 @@ export interface LeafStyle {
   droop?: number;
   /** Largest random roll in degrees; ignored when `roll` is given. */
   twist?: number;
-}
+};
 
-export interface LeafOptions extends LeafStyle, Attachment, Pick<BladeOptions, "normal" | "roll" | "depthOffset"> {}
+export type LeafOptions = LeafStyle & Attachment & Pick<BladeOptions, "normal" | "roll" | "depthOffset">;
 
-export interface StalkedLeafOptions extends BladeOptions {
+export type StalkedLeafOptions = BladeOptions & {
   /** Points of the petiole before the blade; it continues into the midrib. */
   petiolePath: PathInput;
   petiole: StemStyle & { radii: number[] };
-}
+};
 
 const PETIOLE_RADIUS_RATIOS = [0.016, 0.011, 0.009];
 const MINIMUM_PETIOLE_RADIUS = 0.8;

@@ -1,6 +1,8 @@
 import { FULL_TURN, createFrame, getRadialVector, movePoint, offsetPoint } from "../geometry/frame";
 import { sampleRange } from "../geometry/interpolation";
 import { createRandom } from "../geometry/random";
+import { createRamp } from "../rendering/color";
+import type { Scene, StrokeStyle, Surface } from "../rendering/scene";
 import type { Attachment } from "./attachment";
 import type { BladeStyle } from "./blade/bladeStyle";
 import { GREEN_SEPAL, WHITE_PETAL } from "./blade/presets";
@@ -9,8 +11,6 @@ import { addOvoid } from "./fruit";
 import { COOL_LEAF_RAMP, FINE_OUTLINE, WHITE_RAMP } from "./palette";
 import { addRevolvedSurface } from "./revolvedSurface";
 import { addStem } from "./stem";
-import { createRamp } from "../rendering/color";
-import type { Scene, StrokeStyle, Surface } from "../rendering/scene";
 
 const MAUVE_RAMP = createRamp("#fbecf6 #e8badc #cc88c0 #9e569a #623064");
 const PETAL: BladeStyle = {

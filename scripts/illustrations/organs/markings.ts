@@ -4,16 +4,16 @@ import { sampleNoise } from "../geometry/noise";
 import type { ColorRamp } from "../rendering/color";
 import type { Scene, Stroke, StrokeStyle, Surface } from "../rendering/scene";
 
-export interface BlotchStyle {
+export type BlotchStyle = {
   ramp: ColorRamp;
   /** Approximate width in pixels. */
   size: number;
   /** From 0 (none) to 1 (solid). */
   coverage: number;
-}
+};
 
 /** Coloring shared by stems, berries and surfaces of revolution. */
-export interface SolidStyle {
+export type SolidStyle = {
   ramp?: ColorRamp;
   secondaryRamp?: ColorRamp;
   /** Weights of `secondaryRamp` from base to tip; noise-driven when omitted. */
@@ -24,7 +24,7 @@ export interface SolidStyle {
   toneOffset?: number;
   hatchOpacity?: number;
   shadowStrength?: number;
-}
+};
 
 /** Blends `style.secondaryRamp` into `color` at axial fraction `u`; `noise` applies without `secondaryWeights`. */
 export function applySecondaryRamp(color: Color, style: SolidStyle, tone: number, u: number, noise: number): Color {

@@ -7,20 +7,21 @@ import type { Attachment } from "./attachment";
 import { BROWN_OUTLINE } from "./palette";
 import { type GlossyStyle, addSolidHatching, shadeSolid } from "./solidShader";
 
-export interface NutStyle extends GlossyStyle {
+export type NutStyle = GlossyStyle & {
   /** "axial,radius" points from base to tip, in units of `length`. */
   profile: string;
   /** Fraction of the profile's arc length that the pale basal scar covers. */
   scarExtent: number;
   /** Thickness multipliers of the front and the back half; a value near 0 makes a flat side. */
   thicknesses?: [number, number];
-}
+};
 
-export interface NutOptions extends NutStyle, Attachment {
-  length: number;
-  /** Degrees about `axis`. */
-  roll?: number;
-}
+export type NutOptions = NutStyle &
+  Attachment & {
+    length: number;
+    /** Degrees about `axis`. */
+    roll?: number;
+  };
 
 const SCAR: GlossyStyle = { ramp: createRamp("#f8eed4 #e6d2a8 #c8ac7e #9a7e58 #64503a"), toneOffset: -0.14 };
 const SEGMENT_COUNT = 72;

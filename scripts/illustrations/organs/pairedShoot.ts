@@ -7,7 +7,7 @@ import type { Scene } from "../rendering/scene";
 import { type LeafStyle, addLeaf } from "./leaf";
 import { type Stem, type StemOptions, addStem } from "./stem";
 
-export interface PairedShootOptions {
+export type PairedShootOptions = {
   stem: StemOptions;
   leaf: LeafStyle;
   /** Leaf length multipliers, from the base of the stem to its tip. */
@@ -18,15 +18,15 @@ export interface PairedShootOptions {
   petioleRatios?: number[];
   /** Length of the young leaves in each axil, as a fraction of the subtending leaf; omitted for none. */
   axillaryScale?: number;
-}
+};
 
-interface LeafPairOptions extends LeafStyle {
+type LeafPairOptions = LeafStyle & {
   t: number;
   angle: number;
   /** Rotation about the stem in degrees; 0 lies in the picture plane. */
   rotation: number;
   depthOffset?: number;
-}
+};
 
 const NODE_ROTATIONS = [8, -22, 30, -12, 36];
 const ANGLE_JITTER = 11;

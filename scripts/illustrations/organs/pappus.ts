@@ -1,11 +1,11 @@
 import { Vector3 } from "three";
 import { GOLDEN_ANGLE, createFrame, getElevatedVector, movePoint } from "../geometry/frame";
 import { sampleRange } from "../geometry/interpolation";
+import type { Scene, StrokeStyle } from "../rendering/scene";
 import type { Attachment } from "./attachment";
 import { addOvoid } from "./fruit";
 import { BROWN_RAMP, FINE_OUTLINE, IVORY_RAMP } from "./palette";
 import { addRevolvedSurface } from "./revolvedSurface";
-import type { Scene, StrokeStyle } from "../rendering/scene";
 
 export const ACHENE = {
   profile: "0,0.01 0.3,0.09 0.68,0.13 0.85,0.06 1,0.015",

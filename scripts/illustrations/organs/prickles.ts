@@ -8,12 +8,12 @@ import { type Scene, addSurface } from "../rendering/scene";
 import { BROWN_OUTLINE } from "./palette";
 import type { Stem } from "./stem";
 
-export interface PrickleOptions {
+export type PrickleOptions = {
   count: number;
   length: number;
   /** From 0 (straight) to 1 (hooked towards the base of the stem). */
   curvature: number;
-}
+};
 
 const PRICKLE_RAMP = createRamp("#f6e6b8 #dfb77e #b9784f #7c402e");
 const THICKNESS_RATIO = 0.36;

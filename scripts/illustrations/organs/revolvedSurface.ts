@@ -1,6 +1,6 @@
 import type { Vector3 } from "three";
 import { type Curve, createCurve, parsePath } from "../geometry/curve";
-import { FULL_TURN, type Frame, createFrame, getRadialVector, transformPoint } from "../geometry/frame";
+import { type Frame, FULL_TURN, createFrame, getRadialVector, transformPoint } from "../geometry/frame";
 import { sampleNoise } from "../geometry/noise";
 import { type Scene, type Surface, addSurface } from "../rendering/scene";
 import type { Attachment } from "./attachment";
@@ -8,7 +8,7 @@ import { addLongitudinalStrokes, addRingOutline } from "./markings";
 import { BROWN_OUTLINE } from "./palette";
 import { type GlossyStyle, addSolidHatching, shadeSolid } from "./solidShader";
 
-export interface RevolvedStyle extends GlossyStyle {
+export type RevolvedStyle = GlossyStyle & {
   /** "axial,radius" points from base to tip, in units of `length`. A last radius above 0 leaves an open mouth. */
   profile: string;
   /** Style of the inner face of an open shape. */
@@ -22,11 +22,12 @@ export interface RevolvedStyle extends GlossyStyle {
   /** Sideways displacement of the tip as a fraction of `length`. */
   bend?: number;
   roughness?: number;
-}
+};
 
-export interface RevolvedOptions extends RevolvedStyle, Attachment {
-  length: number;
-}
+export type RevolvedOptions = RevolvedStyle &
+  Attachment & {
+    length: number;
+  };
 
 const MESH_SPACING = 2;
 const RIB_WAVE_FREQUENCY = 55;

@@ -8,7 +8,7 @@ import type { Scene } from "../rendering/scene";
 import { IVORY_RAMP } from "./palette";
 import { addStem } from "./stem";
 
-export interface RootOptions {
+export type RootOptions = {
   origin: Vector3;
   count: number;
   length: number;
@@ -16,7 +16,7 @@ export interface RootOptions {
   spread: number;
   radius?: number;
   ramp?: ColorRamp;
-}
+};
 
 const SEGMENT_COUNT = 7;
 const RADIUS_SCALES = [1, 0.85, 0.6, 0.18];

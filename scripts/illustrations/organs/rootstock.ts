@@ -7,14 +7,14 @@ import { type Fragment, type Scene, type Surface, addSurface } from "../renderin
 import { addLongitudinalStrokes, addRingOutline } from "./markings";
 import { BROWN_OUTLINE, BROWN_RAMP, IVORY_RAMP, YELLOW_RAMP } from "./palette";
 
-export interface RootstockOptions {
+export type RootstockOptions = {
   /** Center of the upper end. */
   origin: Vector3;
   length: number;
   /** Evenly spaced from the upper end to the lower end. */
   halfWidths: number[];
   chamberCount: number;
-}
+};
 
 const CHAMBER_START = 0.14;
 const CHAMBER_END = 0.86;

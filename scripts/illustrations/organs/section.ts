@@ -9,12 +9,12 @@ import type { OvoidStyle } from "./fruit";
 import { addRingOutline } from "./markings";
 import { BROWN_OUTLINE } from "./palette";
 
-export interface SectionOptions extends Pick<OvoidStyle, "radius" | "elongation" | "radiusScales" | "outline"> {
+export type SectionOptions = Pick<OvoidStyle, "radius" | "elongation" | "radiusScales" | "outline"> & {
   center: Vector3;
   axis: Vector3;
   /** Concentric layers from the center outwards; `extent` is a fraction of the radius. */
   layers: { extent: number; ramp: ColorRamp; tone: number }[];
-}
+};
 
 /** Adds the flat cut face of a fruit or root. On the returned surface, u is radial and v = 0 is the apex. */
 export function addSection(scene: Scene, options: SectionOptions): Surface {

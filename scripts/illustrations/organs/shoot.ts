@@ -9,7 +9,7 @@ import type { Blade } from "./blade/blade";
 import { type LeafStyle, addLeaf } from "./leaf";
 import { type Stem, type StemOptions, addStem } from "./stem";
 
-export interface NodeLayout {
+export type NodeLayout = {
   /** "alternate" and "opposite" lie in the picture plane; "spiral" and "decussate" are their 3D forms. */
   arrangement: "alternate" | "spiral" | "opposite" | "decussate" | "whorled";
   nodeCount: number;
@@ -20,23 +20,23 @@ export interface NodeLayout {
   angles?: number[];
   /** Rotation about the stem in degrees; 180 starts an alternate arrangement on the other side. */
   rotation?: number;
-}
+};
 
-export interface LeafyShootOptions extends NodeLayout {
+export type LeafyShootOptions = NodeLayout & {
   stem: StemOptions;
   leaf: LeafStyle;
   /** Leaf length multipliers, from the first node to the last. */
   scales?: number[];
-}
+};
 
-export interface LeafyShoot {
+export type LeafyShoot = {
   stem: Stem;
   blades: Blade[];
   /** One per leaf, for flowers in the axils. */
   attachments: OrderedAttachment[];
-}
+};
 
-export interface RosetteOptions {
+export type RosetteOptions = {
   origin: Vector3;
   leaf: LeafStyle;
   count: number;
@@ -46,7 +46,7 @@ export interface RosetteOptions {
   elevations?: number[];
   /** Leaf length multipliers, from the outermost leaf to the innermost. */
   scales?: number[];
-}
+};
 
 const QUARTER_TURN = Math.PI / 2;
 const DECUSSATE_OFFSET = 0.6;

@@ -7,10 +7,10 @@ import type { Fragment, Scene, ShadedFragment, Surface } from "../rendering/scen
 import { type SolidStyle, addLongitudinalStrokes, applyBlotches, applySecondaryRamp } from "./markings";
 import { BROWN_OUTLINE, STEM_RAMP } from "./palette";
 
-export interface GlossyStyle extends SolidStyle {
+export type GlossyStyle = SolidStyle & {
   /** Opacity of the highlight, from 0 to 1. */
   gloss?: number;
-}
+};
 
 const HALF_VECTOR = movePoint(LIGHT_DIRECTION, VIEW_AXIS, 0.75).normalize();
 const HIGHLIGHT_COLOR = parseColor("#fbf3e8");

@@ -1,4 +1,5 @@
 import type { Color, Vector3 } from "three";
+import { type CrossSection, SQUARE_CORNER_COUNT, sampleCrossSection } from "../geometry/crossSection";
 import { type Curve, type PathInput, createCurve } from "../geometry/curve";
 import { FULL_TURN, VIEW_AXIS, getRadialVector } from "../geometry/frame";
 import { computeSmoothstep, interpolateValues, sampleRange } from "../geometry/interpolation";
@@ -9,8 +10,9 @@ import { type Fragment, type Scene, type ShadedFragment, type Surface, addSurfac
 import { type SolidStyle, addLongitudinalStrokes, addRingOutline, applyBlotches, applySecondaryRamp } from "./markings";
 import { BROWN_OUTLINE, FINE_OUTLINE, IVORY_RAMP, STEM_RAMP } from "./palette";
 
-export interface StemStyle extends SolidStyle {
-  /** Angles of the cross-section: 3 is triangular and 4 is square. */
+export type StemStyle = SolidStyle & {
+  crossSection?: CrossSection;
+  /** Shallow, slightly twisted lengthwise ridges. */
   ridgeCount?: number;
   /** Fine lengthwise lines around the circumference. */
   grooveCount?: number;
@@ -20,29 +22,29 @@ export interface StemStyle extends SolidStyle {
   /** Swells the stem and sharpens its bend at each control point. */
   hasNodes?: boolean;
   hasRoundedTip?: boolean;
-  /** Shows an oblique cut face at the base. */
-  cutBase?: "solid" | "hollow";
-}
+  /** Shows an oblique cut face at the base: pale with a darker pith, green throughout, or with a cavity. */
+  cutBase?: "solid" | "fleshy" | "hollow";
+};
 
-export interface StemOptions extends StemStyle {
+export type StemOptions = StemStyle & {
   path: PathInput;
   /** Evenly spaced from base to tip. */
   radii: number[];
-}
+};
 
-export interface Stem extends Curve {
+export type Stem = Curve & {
   /** u runs from base to tip; v = 0.5 faces the viewer. */
   surface: Surface;
   getRadius(t: number): number;
   getColor(tone: number, t: number): Color;
-}
+};
 
-interface StemGeometry {
+type StemGeometry = {
   options: StemOptions;
   curve: Curve;
   maximumRadius: number;
   noiseOffset: number;
-}
+};
 
 const MESH_SPACING = 3;
 const RIDGE_DEPTH = 0.07;
@@ -50,6 +52,14 @@ const NODE_SWELLING = 0.17;
 const SWELLING_LENGTH = 15;
 const THIN_STEM_RADIUS = 3;
 const OUTLINED_END_RADIUS = 6;
+/** Radians over the whole length. */
+const RIDGE_TWIST = 1.5;
+/** The shear of an oblique cut fades out over this many basal radii. */
+const CUT_BLEND_RADII = 5;
+/** Radians by which the cut face turns away from the viewer. */
+const CUT_ROTATION = 0.3;
+/** Radial fractions of the cut face. */
+const CUT_FACE = { pithEnd: 0.45, cavityEnd: 0.68, rindStart: 0.88 };
 
 function computeRadius({ options, curve, noiseOffset }: StemGeometry, t: number): number {
   const { radii, baseFlare = 0, roughness = 0.035 } = options;
@@ -71,14 +81,13 @@ function computeSurfacePoint(
   u: number,
   v: number,
 ): Vector3 {
-  const { ridgeCount, cutBase, radii } = options;
-  const azimuth = v * FULL_TURN;
-  const cutShear = cutBase
-    ? radii[0] * computeSmoothstep(radii[0] * 5, 0, u * curve.length) * Math.cos(azimuth + 0.3)
-    : 0;
-  const ridge = ridgeCount ? RIDGE_DEPTH * Math.cos((azimuth + u * 1.5) * ridgeCount + noiseOffset) : 0;
+  const { crossSection = "round", ridgeCount, cutBase, radii } = options;
+  const { azimuth, scale } = sampleCrossSection(crossSection, v);
+  const cutWeight = cutBase ? computeSmoothstep(radii[0] * CUT_BLEND_RADII, 0, u * curve.length) : 0;
+  const cutShear = radii[0] * cutWeight * Math.cos(azimuth + CUT_ROTATION) * scale;
+  const ridge = ridgeCount ? RIDGE_DEPTH * Math.cos((azimuth + u * RIDGE_TWIST) * ridgeCount + noiseOffset) : 0;
   const radial = getRadialVector(curve.getFrame(u), azimuth);
-  return curve.getPoint(u - cutShear / curve.length).addScaledVector(radial, radius * (1 + ridge));
+  return curve.getPoint(u - cutShear / curve.length).addScaledVector(radial, radius * scale * (1 + ridge));
 }
 
 function computeColor({ options, curve, noiseOffset }: StemGeometry, tone: number, u: number, v: number): Color {
@@ -98,21 +107,23 @@ function shadeStem(geometry: StemGeometry, fragment: Fragment): ShadedFragment {
   return { color, tone };
 }
 
-function addCutFace(scene: Scene, stem: Stem, isHollow: boolean): void {
-  const cavityRadius = 0.68;
+function computeCutFaceColor(stem: Stem, cutBase: StemStyle["cutBase"], { u, v }: Fragment): Color {
+  if (u > CUT_FACE.rindStart) return stem.getColor(0.3, 0);
+  if (cutBase === "fleshy") return STEM_RAMP(0.3 * computeSmoothstep(CUT_FACE.pithEnd, CUT_FACE.rindStart, u));
+  if (cutBase === "hollow" && u < CUT_FACE.cavityEnd) {
+    return STEM_RAMP(0.85 - 0.5 * u * Math.cos(v * FULL_TURN)).multiplyScalar(0.75);
+  }
+  return IVORY_RAMP(u > CUT_FACE.pithEnd ? 0.3 + 0.1 * sampleNoise(v * 30, u) : 0.62);
+}
+
+function addCutFace(scene: Scene, stem: Stem, cutBase: StemStyle["cutBase"]): void {
   const surface = addSurface(scene, {
     uCount: 4,
     vCount: stem.surface.vCount,
     getPoint: (u, v) => stem.getPoint(0).lerp(stem.surface.getPoint(0, v), u),
-    shadeFragment({ u, v }) {
-      if (u > 0.88) return { color: stem.getColor(0.3, 0), tone: 0 };
-      if (isHollow && u < cavityRadius) {
-        return { color: STEM_RAMP(0.85 - 0.5 * u * Math.cos(v * FULL_TURN)).multiplyScalar(0.75), tone: 0 };
-      }
-      return { color: IVORY_RAMP(u > 0.45 ? 0.3 + 0.1 * sampleNoise(v * 30, u) : 0.62), tone: 0 };
-    },
+    shadeFragment: (fragment) => ({ color: computeCutFaceColor(stem, cutBase, fragment), tone: 0 }),
   });
-  if (isHollow) addRingOutline(scene, surface, cavityRadius, FINE_OUTLINE);
+  if (cutBase === "hollow") addRingOutline(scene, surface, CUT_FACE.cavityEnd, FINE_OUTLINE);
 }
 
 function addStemStrokes(scene: Scene, stem: Stem, { options, maximumRadius }: StemGeometry): void {
@@ -121,12 +132,15 @@ function addStemStrokes(scene: Scene, stem: Stem, { options, maximumRadius }: St
   for (const u of [0, 1]) {
     if (stem.getRadius(u) > OUTLINED_END_RADIUS) addRingOutline(scene, surface, u, outline);
   }
+  if (options.crossSection === "square") {
+    addLongitudinalStrokes(scene, surface, SQUARE_CORNER_COUNT, { ...outline, kind: "outline" });
+  }
   const hatch = { kind: "hatch", color: outline.color, width: 0.6, opacity: hatchOpacity, minimumTone: 0.36 } as const;
   addLongitudinalStrokes(scene, surface, grooveCount, { ...hatch, width: 0.85, opacity: 0.42, minimumTone: -1 });
   if (maximumRadius > THIN_STEM_RADIUS) addLongitudinalStrokes(scene, surface, Math.ceil(maximumRadius * 2.2), hatch);
 }
 
-/** Sweeps a circle along `path`: stem, stalk, twig, thorn or root. */
+/** Sweeps a cross-section along `path`: stem, stalk, twig, thorn or root. */
 export function addStem(scene: Scene, options: StemOptions): Stem {
   const curve = createCurve(options.path, VIEW_AXIS, options.hasNodes ? 0.5 : 1);
   const noiseOffset = sampleNoiseOffset(createRandom(curve.getPoint(0), curve.getPoint(1)));
@@ -137,14 +151,14 @@ export function addStem(scene: Scene, options: StemOptions): Stem {
   const getRadius = (t: number): number => interpolateValues(radii, t);
   const surface = addSurface(scene, {
     uCount,
-    vCount: maximumRadius > 5 ? 32 : 10,
+    vCount: maximumRadius > 5 || options.crossSection === "square" ? 32 : 10,
     getPoint: (u, v) => computeSurfacePoint(geometry, getRadius(u), u, v),
     shadeFragment: (fragment) => shadeStem(geometry, fragment),
     outline: options.outline ?? (maximumRadius > THIN_STEM_RADIUS ? BROWN_OUTLINE : FINE_OUTLINE),
     shadowStrength: options.shadowStrength,
   });
   const stem: Stem = { ...curve, surface, getRadius, getColor: (tone, t) => computeColor(geometry, tone, t, 0.5) };
-  if (options.cutBase) addCutFace(scene, stem, options.cutBase === "hollow");
+  if (options.cutBase) addCutFace(scene, stem, options.cutBase);
   addStemStrokes(scene, stem, geometry);
   return stem;
 }

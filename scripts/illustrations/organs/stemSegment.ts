@@ -1,5 +1,6 @@
 import type { Vector3 } from "three";
-import { FULL_TURN, createFrame, getRadialVector, movePoint } from "../geometry/frame";
+import { type CrossSection, SQUARE_CORNER_COUNT, sampleCrossSection } from "../geometry/crossSection";
+import { createFrame, getRadialVector, movePoint } from "../geometry/frame";
 import { computeSmoothstep } from "../geometry/interpolation";
 import { sampleNoise } from "../geometry/noise";
 import { type Scene, type Surface, addSurface } from "../rendering/scene";
@@ -8,24 +9,18 @@ import { type SolidStyle, addLongitudinalStrokes, addRingOutline } from "./marki
 import { GREEN_OUTLINE, STEM_RAMP } from "./palette";
 import { addSolidHatching, shadeSolid } from "./solidShader";
 
-export interface StemSegmentOptions extends Attachment, SolidStyle {
-  length: number;
-  radius: number;
-  crossSection: "round" | "square";
-}
-
-const CORNER_COUNT = 4;
-const CORNER_ROTATION = 0.25;
-/** Superellipse exponents: 1 is a square with its corners on the axes, and 2 is a circle. */
-const EXPONENTS = { round: 2, square: 1.04 };
+export type StemSegmentOptions = Attachment &
+  SolidStyle & {
+    length: number;
+    radius: number;
+    crossSection: CrossSection;
+  };
 
 function computeSurfacePoint(options: StemSegmentOptions, u: number, v: number): Vector3 {
   const frame = createFrame(options.axis);
-  const exponent = EXPONENTS[options.crossSection];
-  const azimuth = v * FULL_TURN;
-  const norm = (Math.abs(Math.cos(azimuth)) ** exponent + Math.abs(Math.sin(azimuth)) ** exponent) ** (1 / exponent);
+  const { azimuth, scale } = sampleCrossSection(options.crossSection, v);
   const center = movePoint(options.origin, frame.forward, u * options.length);
-  return movePoint(center, getRadialVector(frame, azimuth + CORNER_ROTATION), options.radius / norm);
+  return movePoint(center, getRadialVector(frame, azimuth), options.radius * scale);
 }
 
 function addEndFace(scene: Scene, wall: Surface, center: Vector3): void {
@@ -56,7 +51,7 @@ export function addStemSegment(scene: Scene, options: StemSegmentOptions): { sur
   addRingOutline(scene, surface, 0, style.outline);
   addSolidHatching(scene, surface, style, options.radius);
   if (options.crossSection === "square") {
-    addLongitudinalStrokes(scene, surface, CORNER_COUNT, { ...style.outline, kind: "outline" });
+    addLongitudinalStrokes(scene, surface, SQUARE_CORNER_COUNT, { ...style.outline, kind: "outline" });
   }
   return { surface, tip };
 }

@@ -1,17 +1,17 @@
 import { movePoint, offsetPoint } from "../geometry/frame";
 import { sampleRange } from "../geometry/interpolation";
 import { type RandomSampler, createRandom, jitterVector } from "../geometry/random";
+import type { Scene, StrokeStyle } from "../rendering/scene";
 import { DRY_SEPAL } from "./blade/presets";
 import { addWhorl } from "./flower";
 import { BROWN_RAMP } from "./palette";
 import { type NodeLayout, arrangeAlongStem } from "./shoot";
 import { type Stem, type StemOptions, addStem } from "./stem";
-import type { Scene, StrokeStyle } from "../rendering/scene";
 
-export interface TaprootOptions extends StemOptions {
+export type TaprootOptions = StemOptions & {
   lateralCount: number;
   lateralLength: number;
-}
+};
 
 const WRINKLE_SPACING = 7;
 const WRINKLE_STROKE: StrokeStyle = { color: "#3d2a18", width: 1.3, opacity: 0.6 };

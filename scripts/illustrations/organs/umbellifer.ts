@@ -6,10 +6,10 @@ import { GREEN_OUTLINE, IVORY_RAMP, RED_BARK_RAMP, UNDERSIDE_RAMP } from "./pale
 import { type RevolvedOptions, addRevolvedSurface } from "./revolvedSurface";
 import { type Stem, type StemStyle, addStem } from "./stem";
 
-export interface SchizocarpOptions extends RevolvedOptions {
+export type SchizocarpOptions = RevolvedOptions & {
   /** Offset in pixels of each style's tip from its base: along the axis, then outwards. */
   styleOffset: [number, number];
-}
+};
 
 /** Lighter than the default outline, which turns densely packed white florets gray. */
 export const PALE_FLORET_OUTLINE: StrokeStyle = { color: "#505c42", width: 0.5, opacity: 0.75 };

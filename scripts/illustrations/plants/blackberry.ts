@@ -9,7 +9,7 @@ import { addPalmateLeaf } from "../organs/compoundLeaf";
 import { type FlowerStyle, addFlower, addStamens, addWhorl } from "../organs/flower";
 import { addAggregateFruit } from "../organs/fruit";
 import { addHairs } from "../organs/hairs";
-import { BLACK_RAMP, BROWN_RAMP, CRIMSON_RAMP, SCARLET_RAMP, STEM_RAMP, YELLOW_RAMP } from "../organs/palette";
+import * as palette from "../organs/palette";
 import { addPrickles } from "../organs/prickles";
 import { type Stem, addStem } from "../organs/stem";
 import { createRamp, mixRamps } from "../rendering/color";
@@ -36,18 +36,28 @@ const FLOWER: FlowerStyle = {
     outline: { color: "#5e3f48", width: 1 },
   },
   sepals: { blade: GREEN_SEPAL, lengthRatio: 0.52 },
-  stamens: { count: 60, lengthRatio: 0.38, antherRatio: 0.017, antherRamp: mixRamps(YELLOW_RAMP, BROWN_RAMP, 0.5) },
+  stamens: {
+    count: 60,
+    lengthRatio: 0.38,
+    antherRatio: 0.017,
+    antherRamp: mixRamps(palette.YELLOW_RAMP, palette.BROWN_RAMP, 0.5),
+  },
   styleCount: 22,
 };
 const FRUITS = [
-  { t: 0.99, end: new Vector3(868, 920, 130), radius: 78, ramp: BLACK_RAMP },
-  { t: 0.86, end: new Vector3(968, 800, 70), radius: 66, ramp: BLACK_RAMP },
-  { t: 0.82, end: new Vector3(800, 770, 200), radius: 71, ramp: BLACK_RAMP },
-  { t: 0.72, end: new Vector3(996, 670, 60), radius: 53, ramp: CRIMSON_RAMP },
-  { t: 0.66, end: new Vector3(900, 640, 190), radius: 55, ramp: mixRamps(CRIMSON_RAMP, BLACK_RAMP, 0.6) },
-  { t: 0.68, end: new Vector3(766, 664, 90), radius: 46, ramp: SCARLET_RAMP, apexRamp: CRIMSON_RAMP },
-  { t: 0.53, end: new Vector3(796, 552, 150), radius: 32, ramp: STEM_RAMP },
-  { t: 0.3, end: new Vector3(790, 306, 120), radius: 29, ramp: STEM_RAMP },
+  { t: 0.99, end: new Vector3(868, 920, 130), radius: 78, ramp: palette.BLACK_RAMP },
+  { t: 0.86, end: new Vector3(968, 800, 70), radius: 66, ramp: palette.BLACK_RAMP },
+  { t: 0.82, end: new Vector3(800, 770, 200), radius: 71, ramp: palette.BLACK_RAMP },
+  { t: 0.72, end: new Vector3(996, 670, 60), radius: 53, ramp: palette.CRIMSON_RAMP },
+  {
+    t: 0.66,
+    end: new Vector3(900, 640, 190),
+    radius: 55,
+    ramp: mixRamps(palette.CRIMSON_RAMP, palette.BLACK_RAMP, 0.6),
+  },
+  { t: 0.68, end: new Vector3(766, 664, 90), radius: 46, ramp: palette.SCARLET_RAMP, apexRamp: palette.CRIMSON_RAMP },
+  { t: 0.53, end: new Vector3(796, 552, 150), radius: 32, ramp: palette.STEM_RAMP },
+  { t: 0.3, end: new Vector3(790, 306, 120), radius: 29, ramp: palette.STEM_RAMP },
 ];
 
 function addBrambleLeaf(scene: Scene, path: PathInput, length: number, leafletCount: number, roll: number): void {
@@ -78,7 +88,7 @@ function addFruitingSpray(scene: Scene, start: Vector3): void {
   for (const { t, end, ...fruit } of FRUITS) {
     const tip = getTipAttachment(addPedicel(scene, rachis.getPoint(t), end));
     const base = { origin: end, axis: offsetPoint(tip.axis, 0, 0.25).setZ(-0.12), baseRadius: 5 };
-    const stamen = { antherRamp: BROWN_RAMP, filamentRamp: BROWN_RAMP, antherRadius: 1.3 };
+    const stamen = { antherRamp: palette.BROWN_RAMP, filamentRamp: palette.BROWN_RAMP, antherRadius: 1.3 };
     addAggregateFruit(scene, { ...base, ...fruit });
     addWhorl(scene, { ...base, blade: GREEN_SEPAL, count: 5, length: 22 + fruit.radius * 0.4, elevations: [-14, -46] });
     addStamens(scene, { ...base, ...stamen, count: 18, length: fruit.radius / 2, elevations: [-12, 12] });
@@ -93,7 +103,7 @@ function composeScene(scene: Scene): void {
     path: "78,1136 90,880 142,650 268,432 392,322 540,252 720,216,-30 890,222,-70 1036,272,-110 1100,340,-130",
     radii: [15, 13.5, 12, 8, 2.5],
     ramp: CANE_RAMP,
-    secondaryRamp: STEM_RAMP,
+    secondaryRamp: palette.STEM_RAMP,
     secondaryWeights: [0.1, 0.25, 0, 0.1, 0.3, 0.9],
     ridgeCount: 5,
     hasNodes: true,

@@ -1,6 +1,13 @@
 import { MathUtils, type Vector3 } from "three";
 import { parsePath } from "../geometry/curve";
-import { type Frame, GOLDEN_ANGLE, createFrame, getElevatedVector, movePoint } from "../geometry/frame";
+import {
+  type Frame,
+  GOLDEN_ANGLE,
+  createDirection,
+  createFrame,
+  getElevatedVector,
+  movePoint,
+} from "../geometry/frame";
 import { type Attachment, getTipAttachment, tiltTowardsViewer } from "../organs/attachment";
 import type { BladeStyle } from "../organs/blade/bladeStyle";
 import { BASE_LEAF } from "../organs/blade/presets";
@@ -9,7 +16,7 @@ import { addFloret } from "../organs/flower";
 import { addBerry } from "../organs/fruit";
 import { addHairs } from "../organs/hairs";
 import { addUmbel } from "../organs/inflorescence";
-import { AUTUMN_RAMP, BROWN_RAMP, FINE_OUTLINE, GREEN_OUTLINE, PURPLE_RAMP, STEM_RAMP } from "../organs/palette";
+import * as palette from "../organs/palette";
 import { type LeafPlacement, addPlacedLeaves } from "../organs/placedLeaves";
 import { type Stem, type StemStyle, addStem } from "../organs/stem";
 import { addTaproot } from "../organs/taproot";
@@ -20,10 +27,10 @@ const FELT_RAMP = createRamp("#e8ecd8 #c0cab0 #9caa92 #748570 #4c5c48");
 const FLORET_RAMP = createRamp("#f8d8ee #dc8cc8 #b452a0 #7e2e74 #481844");
 const STALK: StemStyle = {
   grooveCount: 9,
-  secondaryRamp: PURPLE_RAMP,
+  secondaryRamp: palette.PURPLE_RAMP,
   secondaryWeights: [0.75, 0.45, 0.15, 0],
   toneOffset: -0.08,
-  outline: GREEN_OUTLINE,
+  outline: palette.GREEN_OUTLINE,
 };
 const LEAF: BladeStyle = {
   ...BASE_LEAF,
@@ -41,23 +48,24 @@ const LEAF: BladeStyle = {
 };
 const BASAL_LEAVES: LeafPlacement[] = [
   { midrib: "396,440,-50 380,250,-40 316,54,-60", roll: [4, -6, -24] },
-  { midrib: "276,626,50 184,716,80 100,904,60", roll: [-16, -28, -30] },
-  { midrib: "550,660,50 666,720,70 770,880,60", roll: [184, 196, 206], veinColor: "#f2f0d8", hatchOpacity: 0.15 },
+  { midrib: "262,660,50 152,640,70 52,700,60", roll: [-6, -14, -26] },
+  { midrib: "566,696,50 694,706,70 820,800,60", roll: [184, 196, 206], veinColor: "#f2f0d8", hatchOpacity: 0.15 },
   { midrib: "500,500,-130 580,400,-140 680,310,-150", roll: [20, 40] },
 ];
 const STEM_LEAVES: LeafPlacement[] = [
-  { nodeIndex: 1, midrib: "990,630,30 1066,660,50 1130,750,40", roll: [10, 36] },
-  { nodeIndex: 2, midrib: "868,500,30 790,490,50 700,540,40", roll: [-10, -36] },
-  { nodeIndex: 3, midrib: "984,420,20 1050,440,30 1122,500,20", roll: [20, 40] },
-  { nodeIndex: 4, midrib: "896,250,-20 860,214,-20 812,196,-30", roll: [-30] },
+  { nodeIndex: 1, midrib: "880,620,-30 820,570,-30 736,546,-40", roll: [-10, -36] },
+  { nodeIndex: 2, midrib: "990,556,30 1072,590,50 1140,680,40", roll: [10, 36] },
+  { nodeIndex: 3, midrib: "880,440,-20 820,452,-20 750,486,-30", roll: [-20, -40] },
 ];
+/** Each head is on a short stalk at stem fraction `t`. */
 const HEADS = [
-  { nodeIndex: 4, path: "924,220 930,178", radius: 40 },
-  { nodeIndex: 4, path: "966,258,30 1004,232,50", radius: 34 },
-  { nodeIndex: 3, path: "990,372,40 1040,352,70", radius: 36 },
-  { nodeIndex: 2, path: "850,420,-20 796,320,-10 770,250", radius: 39 },
-  { nodeIndex: 2, path: "896,480,40 870,440,70", radius: 34 },
+  { t: 1, degrees: 4, tilt: 0, radius: 40 },
+  { t: 0.89, degrees: -66, tilt: 0.2, radius: 37 },
+  { t: 0.83, degrees: 66, tilt: 0.3, radius: 36 },
+  { t: 0.62, degrees: -52, tilt: 0.5, radius: 38 },
+  { t: 0.43, degrees: 48, tilt: 0.5, radius: 36 },
 ];
+const PEDUNCLE_LENGTH = 46;
 const BRACT_COUNT = 190;
 const FLORET_COUNT = 34;
 
@@ -66,11 +74,11 @@ function addHookedBracts(scene: Scene, center: Vector3, frame: Frame, radius: nu
   const bract = {
     radii,
     ramp,
-    secondaryRamp: AUTUMN_RAMP,
+    secondaryRamp: palette.AUTUMN_RAMP,
     secondaryWeights: [0, 0, 0.7],
     toneOffset: -0.18,
     shadowStrength: 0.25,
-    outline: { ...FINE_OUTLINE, width: 0.45 },
+    outline: { ...palette.FINE_OUTLINE, width: 0.45 },
   };
   for (let index = 0; index < BRACT_COUNT; index++) {
     const elevation = MathUtils.radToDeg(Math.asin((1.88 * index) / BRACT_COUNT - 0.92));
@@ -83,7 +91,7 @@ function addHookedBracts(scene: Scene, center: Vector3, frame: Frame, radius: nu
 
 function addBur(scene: Scene, stalk: Stem, radius: number, ramp: ColorRamp): Attachment {
   const attachment = tiltTowardsViewer(getTipAttachment(stalk), 0.3);
-  const { center, apex } = addBerry(scene, { ...attachment, radius, ramp, outline: FINE_OUTLINE });
+  const { center, apex } = addBerry(scene, { ...attachment, radius, ramp, outline: palette.FINE_OUTLINE });
   addHookedBracts(scene, center, createFrame(apex.axis), radius, ramp);
   return apex;
 }
@@ -96,7 +104,7 @@ function addFloretTuft(scene: Scene, { origin, axis }: Attachment, radius: numbe
     origin: movePoint(origin, axis, -0.7 * radius),
     stalk: { ramp: FLORET_RAMP, outline, toneOffset: -0.2 },
   })) {
-    addFloret(scene, { ...tip, radius: 5, ramp: FLORET_RAMP, centerRamp: PURPLE_RAMP, outline });
+    addFloret(scene, { ...tip, radius: 5, ramp: FLORET_RAMP, centerRamp: palette.PURPLE_RAMP, outline });
     addStem(scene, {
       path: [tip.origin, movePoint(tip.origin, tip.axis, 9)],
       radii: [1.2, 0.7],
@@ -109,16 +117,22 @@ function addFloretTuft(scene: Scene, { origin, axis }: Attachment, radius: numbe
 function addFloweringStem(scene: Scene): void {
   const stem = addStem(scene, {
     ...STALK,
-    path: "920,800 928,670 922,530 932,410 922,272",
+    path: "920,800 928,680 922,544 932,426 924,206",
     radii: [12, 9, 5.5],
     hasNodes: true,
     cutBase: "solid",
   });
   const blade = { ...LEAF, profile: PROFILES.ovate, aspectRatio: 0.68, veinCount: 5, cellSize: 14 };
-  addPlacedLeaves(scene, stem, { blade, placements: STEM_LEAVES, petioleRadiusRatios: [0.028, 0.02, 0.01] });
-  for (const { nodeIndex, path, radius } of HEADS) {
-    const stalk = addStem(scene, { path: [stem.getNode(nodeIndex), path], radii: [5, 3.6], outline: GREEN_OUTLINE });
-    addFloretTuft(scene, addBur(scene, stalk, radius, STEM_RAMP), radius);
+  addPlacedLeaves(scene, stem, {
+    blade,
+    placements: STEM_LEAVES,
+    petioleRadiusRatios: [0.028, 0.02, 0.01],
+    endsAtBlade: true,
+  });
+  for (const { t, degrees, tilt, radius } of HEADS) {
+    const path = [stem.getPoint(t), movePoint(stem.getPoint(t), createDirection(degrees, tilt), PEDUNCLE_LENGTH)];
+    const stalk = addStem(scene, { path, radii: [5, 3.6], outline: palette.GREEN_OUTLINE });
+    addFloretTuft(scene, addBur(scene, stalk, radius, palette.STEM_RAMP), radius);
   }
 }
 
@@ -133,17 +147,18 @@ function composeScene(scene: Scene): void {
     blade: LEAF,
     placements: BASAL_LEAVES,
     petiole: STALK,
-    petioleRadiusRatios: [0.044, 0.028, 0.022, 0.018],
+    petioleRadiusRatios: [0.046, 0.03, 0.022, 0.011],
+    endsAtBlade: true,
   });
   for (const { petiole } of leaves) addHairs(scene, petiole, { count: 260, length: 4, opacity: 0.45 });
   addFloweringStem(scene);
   const dryStalk = addStem(scene, {
     path: "960,1146 972,1100 990,1050",
     radii: [7, 6],
-    ramp: BROWN_RAMP,
+    ramp: palette.BROWN_RAMP,
     cutBase: "solid",
   });
-  addBur(scene, dryStalk, 68, BROWN_RAMP);
+  addBur(scene, dryStalk, 68, palette.BROWN_RAMP);
 }
 
-export default { composeScene, thumbnailRegion: { left: 684, top: 48, size: 460 } } satisfies PlantIllustration;
+export default { composeScene, thumbnailRegion: { left: 706, top: 30, size: 440 } } satisfies PlantIllustration;

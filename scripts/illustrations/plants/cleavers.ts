@@ -53,7 +53,7 @@ const FRUIT_HOOK_COUNT = 130;
 const WHORL_SIZES = [8, 7, 8, 6];
 const SHOOTS = [
   {
-    path: "250,1142 372,930 520,690 668,470 820,300 950,200 1040,156",
+    path: "254,1136 372,930 520,690 668,470 820,300 950,200 1040,156",
     leafLengths: [170, 190, 184, 152, 72],
     cymes: [
       { nodeIndex: 2, end: "490,490,110", hasFruit: true },
@@ -133,13 +133,13 @@ function addCyme(scene: Scene, start: Vector3, end: Vector3, hasFruit: boolean):
 }
 
 function addShoot(scene: Scene, { path, leafLengths, cymes }: (typeof SHOOTS)[number], shootIndex: number): void {
-  const style = { ridgeCount: 4, grooveCount: 4, outline: palette.GREEN_OUTLINE };
   const isMainStem = shootIndex === 0;
   const stem = addStem(scene, {
-    ...style,
     path,
-    radii: [isMainStem ? 10 : 7, 6.5, 3],
-    cutBase: isMainStem ? "solid" : undefined,
+    crossSection: "square",
+    outline: palette.GREEN_OUTLINE,
+    radii: isMainStem ? [16, 9, 4] : [9, 7.5, 3.5],
+    cutBase: isMainStem ? "fleshy" : undefined,
   });
   for (const v of STEM_CORNERS) {
     addHairRow(scene, createTubeRow(stem.surface, v), { count: Math.round(stem.length / 10), length: 5, curvature: 1 });

@@ -1,37 +1,28 @@
-import { createDirection, offsetPoint } from "../geometry/frame";
-import { getTipAttachment } from "../organs/attachment";
+import { Vector3 } from "three";
+import { createDirection } from "../geometry/frame";
+import { addStalk } from "../organs/attachment";
 import { addBlade } from "../organs/blade/blade";
 import type { BladeStyle } from "../organs/blade/bladeStyle";
-import { BASE_LEAF, DRY_SEPAL } from "../organs/blade/presets";
-import { addWhorl } from "../organs/flower";
-import { addOvoid } from "../organs/fruit";
-import {
-  BRIGHT_LEAF_RAMP,
-  BROWN_OUTLINE,
-  BROWN_RAMP,
-  GREEN_OUTLINE,
-  IVORY_RAMP,
-  LEAF_RAMP,
-  RED_BARK_RAMP,
-} from "../organs/palette";
+import { BASE_LEAF } from "../organs/blade/presets";
+import * as palette from "../organs/palette";
 import { type LeafPlacement, addPlacedLeaves } from "../organs/placedLeaves";
-import { addRevolvedSurface } from "../organs/revolvedSurface";
+import { type RevolvedStyle, addRevolvedSurface } from "../organs/revolvedSurface";
 import { addRoots } from "../organs/roots";
 import { type StemStyle, addStem } from "../organs/stem";
 import { addTaproot } from "../organs/taproot";
-import { RUST_RAMP, VALVE, addFruitWhorls } from "../organs/wingedFruit";
+import { RUST_RAMP, addFruitWhorls, addWingedFruit } from "../organs/wingedFruit";
 import type { PlantIllustration, Scene } from "../rendering/scene";
 
 const STALK: StemStyle = {
   secondaryRamp: RUST_RAMP,
   secondaryWeights: [0.8, 0.3, 0, 0],
   toneOffset: -0.06,
-  outline: GREEN_OUTLINE,
+  outline: palette.GREEN_OUTLINE,
 };
 const LEAF: BladeStyle = {
   ...BASE_LEAF,
-  profile: "0,0 -0.06,0.26 -0.2,0.66*! -0.04,0.88 0.2,0.98 0.5,0.98 0.78,0.7 0.94,0.3 1,0",
-  aspectRatio: 0.36,
+  profile: "0,0 -0.05,0.26 -0.17,0.58 -0.34,0.92*! -0.08,0.94 0.2,0.96 0.5,0.98 0.78,0.7 0.94,0.3 1,0",
+  aspectRatio: 0.37,
   veinCount: 6,
   midribWidth: 5.5,
   cellSize: undefined,
@@ -40,25 +31,43 @@ const LEAF: BladeStyle = {
   hatchOpacity: 0.3,
   relief: 0.2,
   undulation: 0.2,
-  ramp: BRIGHT_LEAF_RAMP,
-  secondaryRamp: LEAF_RAMP,
+  ramp: palette.BRIGHT_LEAF_RAMP,
+  secondaryRamp: palette.LEAF_RAMP,
   marginColor: "#a8503c",
   marginOpacity: 0.3,
   toneOffset: 0.12,
 };
 const BASAL_LEAVES: LeafPlacement[] = [
-  { midrib: "296,660,-110 200,530,-120 70,430,-130", roll: [-6, -30] },
-  { midrib: "412,610,-20 352,440,-10 258,270,-30", roll: [6, -4, -28] },
-  { midrib: "340,842,40 210,770,60 52,758,40", roll: [-4, -12, -34] },
-  { midrib: "360,976,70 250,968,90 130,1030,80", roll: [-8, -30] },
-  { midrib: "510,890,80 488,800,100 492,700,90", roll: [-10, 14], toneOffset: 0 },
-  { midrib: "690,810,50 786,680,70 940,580,50", roll: [0, 10, 32] },
-  { midrib: "840,820,-100 980,744,-110 1146,730,-130", roll: [6, 14, 36] },
-  { midrib: "726,984,70 842,972,90 972,1024,80", roll: [8, 16, 34] },
+  { midrib: "372,490,-20 330,340,-10 262,180,-30", roll: [4, -4, -24] },
+  { midrib: "256,690,-40 170,580,-50 62,490,-60", roll: [-4, -26] },
+  { midrib: "290,900,60 176,850,70 52,846,60", roll: [-4, -10, -30] },
+  { midrib: "650,850,80 676,770,100 712,690,90", roll: [-6, 14], toneOffset: 0 },
+  { midrib: "806,770,50 910,670,70 1050,596,50", roll: [0, 10, 30] },
+  { midrib: "870,930,70 1000,892,90 1146,906,80", roll: [4, 12, 30] },
 ];
+/** The roll passes one basal lobe in front of the stem and the other behind it. */
 const STEM_LEAVES = [
-  { nodeIndex: 2, path: "660,590,40 790,500,30", roll: [10, 36] },
-  { nodeIndex: 3, path: "530,450,30 440,390,20", roll: [-10, -36] },
+  { nodeIndex: 2, path: "670,580 800,510", roll: [42, 30, 20] },
+  { nodeIndex: 3, path: "530,436 456,376", roll: [-42, -30, -20] },
+];
+const CLASPING_PROFILE = "0,0 -0.05,0.2 -0.14,0.28 -0.26,0.3*! -0.12,0.8 0.12,1 0.5,0.86 0.8,0.46 1,0";
+const SHEATH: RevolvedStyle = {
+  profile: "-0.12,0.16 0,0.2 0.5,0.18 1,0.22",
+  lobes: { count: 8, depth: 0.18, isPointed: true },
+  ramp: palette.IVORY_RAMP,
+  toneOffset: -0.22,
+  outline: { ...palette.BROWN_OUTLINE, width: 0.8 },
+};
+const NUT: RevolvedStyle = {
+  profile: "0,0 0.2,0.16 0.48,0.22 0.8,0.12 1,0",
+  ribs: { count: 3, depth: 0.4 },
+  ramp: palette.RED_BARK_RAMP,
+  toneOffset: 0.25,
+  gloss: 0.4,
+};
+const DETAIL_FRUITS = [
+  { origin: new Vector3(938, 290, 30), axis: createDirection(205, 0.5) },
+  { origin: new Vector3(1070, 290, 30), axis: createDirection(165, 1.5) },
 ];
 const PANICLE_BRANCHES = [
   { nodeIndex: 4, path: "690,330,20 770,240,30 846,176,30" },
@@ -78,59 +87,23 @@ function addFloweringStem(scene: Scene): void {
   for (const { nodeIndex, path, roll } of STEM_LEAVES) {
     const origin = stem.getNode(nodeIndex);
     const axis = stem.getFrame(stem.nodeParameters[nodeIndex]).forward;
-    addBlade(scene, { ...LEAF, aspectRatio: 0.29, midrib: [offsetPoint(origin, 0, 0, 14), path], roll });
-    addRevolvedSurface(scene, {
-      origin,
-      axis,
-      length: 62,
-      profile: "0,0.16 0.5,0.16 1,0.2",
-      lobes: { count: 8, depth: 0.18, isPointed: true },
-      ramp: IVORY_RAMP,
-      toneOffset: -0.22,
-      outline: { ...BROWN_OUTLINE, width: 0.8 },
-    });
+    addBlade(scene, { ...LEAF, profile: CLASPING_PROFILE, midrib: [origin, path], roll });
+    addRevolvedSurface(scene, { ...SHEATH, origin, axis, length: 58 });
   }
   addFruitWhorls(scene, stem, 0.82);
   for (const { nodeIndex, path } of PANICLE_BRANCHES) {
-    addFruitWhorls(
-      scene,
-      addStem(scene, { path: [stem.getNode(nodeIndex), path], radii: [2.8, 1.2], ramp: RUST_RAMP }),
-      0.28,
-    );
+    const branch = addStem(scene, { path: [stem.getNode(nodeIndex), path], radii: [2.8, 1.2], ramp: RUST_RAMP });
+    addFruitWhorls(scene, branch, 0.28);
   }
 }
 
-/** One wing faces the viewer; the other two show behind it. The extracted nut is to the left. */
 function addFruitDetail(scene: Scene): void {
-  const { origin, axis } = getTipAttachment(
-    addStem(scene, { path: "990,330 1030,336 1050,392", radii: [2.6, 3.6], ramp: RUST_RAMP }),
-  );
-  for (const path of ["1030,450,-30 1026,512,-40", "1074,448,-30 1082,510,-40"]) {
-    addBlade(scene, { ...VALVE, toneOffset: 0.05, midrib: [origin, path], depthOffset: -20 });
+  const sprig = addStem(scene, { path: "998,290 1004,220 1018,150", radii: [4.4, 3], ramp: RUST_RAMP });
+  for (const fruit of DETAIL_FRUITS) {
+    addStalk(scene, { start: sprig.getNode(1), end: fruit.origin, radii: [2, 2.6], arch: 0.22, ramp: RUST_RAMP });
+    addWingedFruit(scene, fruit, 132);
   }
-  const valve = addBlade(scene, { ...VALVE, midrib: [origin, "1053,460,14 1054,526,10"] });
-  addOvoid(scene, { center: valve.getPoint(0.08), radius: 6, elongation: 1.3, ramp: RUST_RAMP });
-  const outerTepal = { ...DRY_SEPAL, ramp: RUST_RAMP };
-  addWhorl(scene, {
-    origin,
-    axis,
-    blade: outerTepal,
-    count: 3,
-    length: 38,
-    baseRadius: 4,
-    elevations: [-45, -65],
-    phase: 0.5,
-  });
-  addRevolvedSurface(scene, {
-    origin: offsetPoint(origin, -124, 130),
-    axis: createDirection(-8),
-    length: 74,
-    profile: "0,0 0.2,0.16 0.48,0.22 0.8,0.12 1,0",
-    ribs: { count: 3, depth: 0.4 },
-    ramp: RED_BARK_RAMP,
-    toneOffset: 0.25,
-    gloss: 0.4,
-  });
+  addRevolvedSurface(scene, { ...NUT, origin: new Vector3(1030, 510, 0), axis: createDirection(-8), length: 74 });
 }
 
 function composeScene(scene: Scene): void {
@@ -140,7 +113,7 @@ function composeScene(scene: Scene): void {
     lateralCount: 2,
     lateralLength: 70,
   });
-  addRoots(scene, { origin: rootstock.getPoint(0.25), count: 8, length: 56, spread: 8, ramp: BROWN_RAMP });
+  addRoots(scene, { origin: rootstock.getPoint(0.25), count: 8, length: 56, spread: 8, ramp: palette.BROWN_RAMP });
   addPlacedLeaves(scene, rootstock, {
     blade: LEAF,
     placements: BASAL_LEAVES,
@@ -151,4 +124,4 @@ function composeScene(scene: Scene): void {
   addFruitDetail(scene);
 }
 
-export default { composeScene, thumbnailRegion: { left: 220, top: 44, size: 660 } } satisfies PlantIllustration;
+export default { composeScene, thumbnailRegion: { left: 214, top: 110, size: 580 } } satisfies PlantIllustration;

@@ -9,7 +9,7 @@ import { addPinnateLeaf } from "../organs/compoundLeaf";
 import { addFloret } from "../organs/flower";
 import { addOvoid } from "../organs/fruit";
 import { type UmbelStyle, addCompoundUmbel } from "../organs/inflorescence";
-import { BRIGHT_LEAF_RAMP, FINE_OUTLINE, GREEN_OUTLINE, UNDERSIDE_RAMP, YELLOW_RAMP } from "../organs/palette";
+import * as palette from "../organs/palette";
 import { addRoots } from "../organs/roots";
 import { addChamberedRootstock } from "../organs/rootstock";
 import { type Stem, type StemStyle, addStem } from "../organs/stem";
@@ -17,7 +17,7 @@ import { PALE_FLORET_OUTLINE, addLeafSheath, addSchizocarp } from "../organs/umb
 import { createRamp } from "../rendering/color";
 import type { PlantIllustration, Scene } from "../rendering/scene";
 
-const STEM: StemStyle = { outline: GREEN_OUTLINE, grooveCount: 10, hatchOpacity: 0.3 };
+const STEM: StemStyle = { outline: palette.GREEN_OUTLINE, grooveCount: 10, hatchOpacity: 0.3 };
 const SHEATH_RAMP = createRamp("#f0dcd0 #d0a0a0 #a46c7c #70445a #402434");
 const SEGMENT: BladeStyle = {
   ...BASE_LEAF,
@@ -26,8 +26,8 @@ const SEGMENT: BladeStyle = {
   margin: { type: "serrate", count: 11, depth: 0.03 },
   veinCount: 7,
   cellSize: undefined,
-  ramp: BRIGHT_LEAF_RAMP,
-  outline: { ...FINE_OUTLINE, width: 0.9 },
+  ramp: palette.BRIGHT_LEAF_RAMP,
+  outline: { ...palette.FINE_OUTLINE, width: 0.9 },
   veinStrokeOpacity: 0.3,
   relief: 0.3,
   toneOffset: 0.12,
@@ -43,7 +43,7 @@ const PINNAE = [
   [0.36, 0.27, 2],
   [0.68, 0.13, 1],
 ];
-const SAP_DROP = { elongation: 1.5, ramp: YELLOW_RAMP, gloss: 0.7, outline: { color: "#8a6414", width: 0.6 } };
+const SAP_DROP = { elongation: 1.5, ramp: palette.YELLOW_RAMP, gloss: 0.7, outline: { color: "#8a6414", width: 0.6 } };
 
 function addCowbaneLeaf(scene: Scene, path: PathInput, radius: number, length: number): void {
   const leaflet = { blade: SEGMENT, length, twist: 24, droop: 0.1 };
@@ -90,7 +90,7 @@ function addFlowerHead(scene: Scene, peduncle: Stem, rayLength: number, rayCount
     addFloret(scene, {
       ...tiltTowardsViewer(tip, 1.2),
       radius: 9,
-      centerRamp: UNDERSIDE_RAMP,
+      centerRamp: palette.UNDERSIDE_RAMP,
       outline: PALE_FLORET_OUTLINE,
     });
 }

@@ -14,13 +14,13 @@ import { type StemStyle, addStem } from "../organs/stem";
 import { createRamp } from "../rendering/color";
 import type { PlantIllustration, Scene } from "../rendering/scene";
 
-interface ApplePlacement {
+type ApplePlacement = {
   center: string;
   degrees: number;
   /** Positive values show the calyx; negative values show the stalk cavity. */
   tilt: number;
   isFlushed?: boolean;
-}
+};
 
 const SKIN_RAMP = createRamp("#fbf7c0 #e2e07c #b9c04e #7f8f34 #4a5622");
 const FLUSH_RAMP = createRamp("#fbe8b0 #f0b868 #d8783e #a2482c #5e2a1c");

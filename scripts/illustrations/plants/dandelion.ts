@@ -7,14 +7,7 @@ import type { BladeStyle } from "../organs/blade/bladeStyle";
 import { BASE_LEAF, GREEN_SEPAL, WHITE_PETAL } from "../organs/blade/presets";
 import { addWhorl } from "../organs/flower";
 import { addOvoid } from "../organs/fruit";
-import {
-  BRIGHT_LEAF_RAMP,
-  COOL_LEAF_RAMP,
-  FINE_OUTLINE,
-  GREEN_OUTLINE,
-  IVORY_RAMP,
-  WHITE_RAMP,
-} from "../organs/palette";
+import * as palette from "../organs/palette";
 import { ACHENE, addPappus, addSeedHead } from "../organs/pappus";
 import type { LeafPlacement } from "../organs/placedLeaves";
 import { addRevolvedSurface } from "../organs/revolvedSurface";
@@ -35,7 +28,7 @@ const LEAF: BladeStyle = {
   ...BASE_LEAF,
   profile: RUNCINATE_PROFILE,
   aspectRatio: 1.76,
-  ramp: BRIGHT_LEAF_RAMP,
+  ramp: palette.BRIGHT_LEAF_RAMP,
   veinCount: 13,
   lobeVeinAngle: 108,
   midribWidth: 7,
@@ -61,7 +54,7 @@ const SCAPE = {
   secondaryRamp: FLUSH_RAMP,
   secondaryWeights: [0.9, 0.55, 0.15, 0],
   toneOffset: -0.08,
-  outline: GREEN_OUTLINE,
+  outline: palette.GREEN_OUTLINE,
 };
 const LIGULE: BladeStyle = {
   ...WHITE_PETAL,
@@ -73,8 +66,8 @@ const LIGULE: BladeStyle = {
   toneOffset: 0,
   shadowStrength: 0.4,
 };
-const BRACT: BladeStyle = { ...GREEN_SEPAL, aspectRatio: 0.22, ramp: COOL_LEAF_RAMP, toneOffset: 0.14 };
-const INVOLUCRE = { ramp: COOL_LEAF_RAMP, ribs: { count: 14, depth: 0.06 }, outline: GREEN_OUTLINE };
+const BRACT: BladeStyle = { ...GREEN_SEPAL, aspectRatio: 0.22, ramp: palette.COOL_LEAF_RAMP, toneOffset: 0.14 };
+const INVOLUCRE = { ramp: palette.COOL_LEAF_RAMP, ribs: { count: 14, depth: 0.06 }, outline: palette.GREEN_OUTLINE };
 const LIGULE_COUNTS = [38, 34, 29, 24, 18, 12];
 
 function addScape(scene: Scene, path: string, tilt: number): Attachment {
@@ -110,7 +103,7 @@ function addDetails(scene: Scene): void {
   addStem(scene, {
     path: [72, 205].map((distance) => movePoint(origin, axis, distance)),
     radii: [1.6],
-    ramp: IVORY_RAMP,
+    ramp: palette.IVORY_RAMP,
   });
   addStem(scene, {
     ...SCAPE,
@@ -125,10 +118,10 @@ function addDetails(scene: Scene): void {
     radius: 14,
     elongation: 1.5,
     radiusScales: [0.45, 0.9, 1.1],
-    ramp: WHITE_RAMP,
+    ramp: palette.WHITE_RAMP,
     toneOffset: -0.2,
     hatchOpacity: 0,
-    outline: FINE_OUTLINE,
+    outline: palette.FINE_OUTLINE,
   });
 }
 
@@ -145,7 +138,7 @@ function composeScene(scene: Scene): void {
       ...SCAPE,
       path,
       radii: [7, 4.6, 3, 0.8],
-      outline: FINE_OUTLINE,
+      outline: palette.FINE_OUTLINE,
       toneOffset: -0.2,
       shadowStrength: 0.3,
     });

@@ -16,11 +16,11 @@ import type { PlantIllustration, Scene } from "../rendering/scene";
 const STEM: StemOptions = {
   path: "372,1140 392,960 480,770 520,570 630,400 720,260 836,176",
   radii: [15, 13, 11, 8, 4.5],
-  secondaryRamp: palette.PURPLE_RAMP,
-  secondaryWeights: [0.45, 0.2, 0.3, 0.05, 0],
-  grooveCount: 7,
+  ramp: palette.BRIGHT_LEAF_RAMP,
+  outline: palette.GREEN_OUTLINE,
+  hatchOpacity: 0.25,
   hasNodes: true,
-  cutBase: "solid",
+  cutBase: "fleshy",
 };
 const LEAF: BladeStyle = {
   ...BASE_LEAF,

@@ -1,16 +1,16 @@
 import { Vector3 } from "three";
 import type { PathInput } from "../geometry/curve";
-import { createDirection, createFrame, transformPoint } from "../geometry/frame";
+import { createDirection, createFrame, movePoint, offsetPoint, transformPoint } from "../geometry/frame";
 import { sampleRange } from "../geometry/interpolation";
-import { getTipAttachment } from "../organs/attachment";
+import { getTipAttachment, tiltTowardsViewer } from "../organs/attachment";
 import type { BladeStyle } from "../organs/blade/bladeStyle";
 import { BASE_LEAF, GREEN_SEPAL } from "../organs/blade/presets";
 import { PROFILES } from "../organs/blade/profiles";
 import { type ClusteredSpikeStyle, addSpikeClusters } from "../organs/clusteredSpike";
-import { addFlower, addWhorl } from "../organs/flower";
+import { type FlowerStyle, addFlower, addWhorl } from "../organs/flower";
 import { addOvoid } from "../organs/fruit";
 import { addHairs } from "../organs/hairs";
-import { BRIGHT_LEAF_RAMP, BROWN_RAMP, FINE_OUTLINE, GREEN_OUTLINE, IVORY_RAMP, YELLOW_RAMP } from "../organs/palette";
+import * as palette from "../organs/palette";
 import { type LeafPlacement, addPlacedLeaves } from "../organs/placedLeaves";
 import { addRoots } from "../organs/roots";
 import { type Stem, type StemStyle, addStem } from "../organs/stem";
@@ -19,9 +19,9 @@ import type { PlantIllustration, Scene } from "../rendering/scene";
 
 const STEM: StemStyle = {
   hasNodes: true,
-  secondaryRamp: IVORY_RAMP,
+  secondaryRamp: palette.IVORY_RAMP,
   secondaryWeights: [0.9, 0.15, 0, 0],
-  outline: GREEN_OUTLINE,
+  outline: palette.GREEN_OUTLINE,
 };
 const LEAF: BladeStyle = {
   ...BASE_LEAF,
@@ -35,7 +35,10 @@ const LEAF: BladeStyle = {
   ramp: createRamp("#e4ecb8 #a2c070 #62964a #38683a #1b3a24"),
   toneOffset: 0.1,
 };
-const YOUNG_LEAF: Partial<BladeStyle> = { ramp: BRIGHT_LEAF_RAMP, toneOffset: 0.02 };
+const YOUNG_LEAF: Partial<BladeStyle> = { ramp: palette.BRIGHT_LEAF_RAMP, toneOffset: 0.02 };
+const MALE_STEM_PATH = "450,1082 430,980 424,800 428,566 442,434 455,354 463,308";
+const FEMALE_STEM_PATH = "790,1084,20 822,1004,20 845,892,20 872,722,20 887,638,20 895,592,20";
+const FRUIT_STALK_PATHS = ["850,690,80 812,668,100", "900,690,100 942,664,120"];
 const MALE_LEAVES: LeafPlacement[] = [
   { nodeIndex: 2, midrib: "396,782,10 340,778,20 276,810,10", roll: [-10, -36] },
   { nodeIndex: 2, midrib: "450,788,-10 500,792,-20 556,830,-30", roll: [20, 44] },
@@ -65,26 +68,43 @@ const MALE_SPIKES = [
   { nodeIndex: 4, path: "364,356,70 250,280,80 120,216,80" },
 ];
 const SPIKE: ClusteredSpikeStyle = {
-  spacing: 27,
+  spacing: 38,
   startFraction: 0.42,
-  clusterSize: 4,
-  budRadii: [6.6, 6.2, 4.2],
+  clusterSize: 3,
+  budRadii: [5, 5, 4.2],
   ramp: createRamp("#f8f8cc #d8e488 #a8c256 #6e8e38 #3d5424"),
-  floret: { petalCount: 3, centerRamp: YELLOW_RAMP, extent: 0.75 },
 };
-const RHIZOME: StemStyle = { hasNodes: true, hasRoundedTip: true, ramp: IVORY_RAMP, secondaryRamp: BROWN_RAMP };
+const RHIZOME: StemStyle = {
+  hasNodes: true,
+  hasRoundedTip: true,
+  ramp: palette.IVORY_RAMP,
+  secondaryRamp: palette.BROWN_RAMP,
+};
 /** One rhizome per sex, because the species is dioecious. */
 const RHIZOME_PATHS = [
   "270,1136 350,1098 450,1082 520,1090 584,1070",
   "650,1126,20 714,1096,20 790,1084,20 900,1094,20 990,1076,20",
 ];
 const SEPAL: BladeStyle = { ...GREEN_SEPAL, profile: PROFILES.ovate, aspectRatio: 0.84, fold: 0, arch: -0.3 };
+const MALE_FLOWER: FlowerStyle = {
+  petal: SEPAL,
+  petalCount: 3,
+  centerRatio: 0.06,
+  stamens: { count: 11, lengthRatio: 0.7, antherRatio: 0.055, antherRamp: palette.YELLOW_RAMP },
+};
+const SPIKE_FLOWER: FlowerStyle = {
+  petal: { ...SEPAL, aspectRatio: 0.72, ramp: SPIKE.ramp, toneOffset: -0.14 },
+  petalCount: 3,
+  centerRatio: 0.17,
+  centerRamp: palette.YELLOW_RAMP,
+};
 
 function addShoot(scene: Scene, path: string, radii: number[], placements: LeafPlacement[]): Stem {
   const stem = addStem(scene, { ...STEM, path, radii });
-  addHairs(scene, stem, { count: stem.length * 1.6, length: 3, opacity: 0.4 });
+  addHairs(scene, stem, { count: stem.length * 4, length: 6.5, color: "#566446", width: 0.7 });
+  addHairs(scene, stem, { count: stem.length, length: 7, color: "#fafbf0", width: 1, opacity: 0.9 });
   addPlacedLeaves(scene, stem, { blade: LEAF, placements, petioleRadiusRatios: [0.016, 0.012] });
-  addRoots(scene, { origin: stem.getNode(0), count: 8, length: 62, spread: 16, ramp: BROWN_RAMP, radius: 2.4 });
+  addRoots(scene, { origin: stem.getNode(0), count: 8, length: 62, spread: 16, ramp: palette.BROWN_RAMP, radius: 2.4 });
   return stem;
 }
 
@@ -100,9 +120,9 @@ function addBilobedFruit(scene: Scene, path: PathInput, radius: number): void {
       axis,
       radius,
       elongation: 1.08,
-      ramp: BRIGHT_LEAF_RAMP,
+      ramp: palette.BRIGHT_LEAF_RAMP,
       toneOffset: -0.12,
-      outline: FINE_OUTLINE,
+      outline: palette.FINE_OUTLINE,
     });
     addHairs(scene, lobe, { count: radius * 9, length: 3 + radius * 0.16, color: "#3c4a2a", width: 0.8 });
     const style = sampleRange(2, (t) =>
@@ -112,44 +132,22 @@ function addBilobedFruit(scene: Scene, path: PathInput, radius: number): void {
   }
 }
 
-function addDetails(scene: Scene): void {
-  const stamens = { count: 11, lengthRatio: 0.7, antherRatio: 0.055, antherRamp: YELLOW_RAMP };
-  addFlower(scene, {
-    origin: new Vector3(160, 950, 0),
-    axis: createDirection(-10, 3),
-    radius: 108,
-    petal: SEPAL,
-    petalCount: 3,
-    centerRatio: 0.06,
-    stamens,
-  });
-  addBilobedFruit(scene, "1010,310 1016,262 1028,216", 54);
+function addMaleSpike(scene: Scene, path: PathInput): void {
+  const rachis = addStem(scene, { path, radii: [2.8, 1.6], toneOffset: -0.15 });
+  for (const { origin, axis, fraction } of addSpikeClusters(scene, rachis, SPIKE).slice(0, -1)) {
+    const attachment = tiltTowardsViewer({ origin: offsetPoint(movePoint(origin, axis, -7), 0, 0, 16), axis }, 4);
+    addFlower(scene, { ...SPIKE_FLOWER, ...attachment, radius: 23 - 6 * fraction });
+  }
 }
 
 function composeScene(scene: Scene): void {
   for (const path of RHIZOME_PATHS) addStem(scene, { ...RHIZOME, path, radii: [5, 7, 7, 3] });
-  const male = addShoot(
-    scene,
-    "450,1082 430,980 424,800 428,566 442,434 455,354 463,308",
-    [8.5, 8.5, 7, 4],
-    MALE_LEAVES,
-  );
-  for (const { nodeIndex, path } of MALE_SPIKES) {
-    addSpikeClusters(
-      scene,
-      addStem(scene, { path: [male.getNode(nodeIndex), path], radii: [2.8, 1.6], toneOffset: -0.15 }),
-      SPIKE,
-    );
-  }
-  const female = addShoot(
-    scene,
-    "790,1084,20 822,1004,20 845,892,20 872,722,20 887,638,20 895,592,20",
-    [7.5, 7, 4],
-    FEMALE_LEAVES,
-  );
-  for (const path of ["850,690,80 812,668,100", "900,690,100 942,664,120"])
-    addBilobedFruit(scene, [female.getNode(3), path], 12);
-  addDetails(scene);
+  const maleStem = addShoot(scene, MALE_STEM_PATH, [8.5, 8.5, 7, 4], MALE_LEAVES);
+  for (const { nodeIndex, path } of MALE_SPIKES) addMaleSpike(scene, [maleStem.getNode(nodeIndex), path]);
+  const femaleStem = addShoot(scene, FEMALE_STEM_PATH, [7.5, 7, 4], FEMALE_LEAVES);
+  for (const path of FRUIT_STALK_PATHS) addBilobedFruit(scene, [femaleStem.getNode(3), path], 12);
+  addFlower(scene, { ...MALE_FLOWER, origin: new Vector3(160, 950, 0), axis: createDirection(-10, 3), radius: 108 });
+  addBilobedFruit(scene, "1010,310 1016,262 1028,216", 54);
 }
 
 export default { composeScene, thumbnailRegion: { left: 170, top: 40, size: 620 } } satisfies PlantIllustration;

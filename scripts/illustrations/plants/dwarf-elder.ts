@@ -10,20 +10,12 @@ import { addCyme } from "../organs/cyme";
 import { addFloret, addStamens, addWhorl } from "../organs/flower";
 import { addBerry, addOvoid } from "../organs/fruit";
 import { addLeaf } from "../organs/leaf";
-import {
-  BLACK_RAMP,
-  BRIGHT_LEAF_RAMP,
-  COOL_LEAF_RAMP,
-  FINE_OUTLINE,
-  GREEN_OUTLINE,
-  IVORY_RAMP,
-  PURPLE_RAMP,
-} from "../organs/palette";
+import * as palette from "../organs/palette";
 import { type StemStyle, addStem } from "../organs/stem";
 import { createRamp } from "../rendering/color";
 import type { PlantIllustration, Scene } from "../rendering/scene";
 
-const STEM: StemStyle = { outline: GREEN_OUTLINE, ridgeCount: 8, grooveCount: 14 };
+const STEM: StemStyle = { outline: palette.GREEN_OUTLINE, ridgeCount: 8, grooveCount: 14 };
 const ANTHER_RAMP = createRamp("#d8789c #b03c6c #86204e #5a1436 #340a20");
 const PINK_RAMP = createRamp("#fff6f8 #f8dce4 #e6aec2 #c47c9a #8c5070");
 const LEAFLET: BladeStyle = {
@@ -32,8 +24,8 @@ const LEAFLET: BladeStyle = {
   aspectRatio: 0.26,
   margin: { type: "serrate", count: 26, depth: 0.017 },
   veinCount: 10,
-  ramp: COOL_LEAF_RAMP,
-  secondaryRamp: BRIGHT_LEAF_RAMP,
+  ramp: palette.COOL_LEAF_RAMP,
+  secondaryRamp: palette.BRIGHT_LEAF_RAMP,
   toneOffset: 0.12,
 };
 const STIPULE: BladeStyle = {
@@ -56,7 +48,7 @@ function addLeafPair(scene: Scene, node: Vector3, paths: string[], length: numbe
     addPinnateLeaf(scene, {
       path: [node, path],
       pairCount,
-      stalk: { radii: [5.5, 3.6, 2], baseFlare: 0.6, outline: GREEN_OUTLINE },
+      stalk: { radii: [5.5, 3.6, 2], baseFlare: 0.6, outline: palette.GREEN_OUTLINE },
       leaflet: { blade: LEAFLET, length, twist: 40, droop: 0.2 },
       range: [0.3, 0.93],
       angles: [52, 30],
@@ -86,21 +78,27 @@ function addFruitHead(scene: Scene, origin: Vector3): void {
     pedicelRadius: 1.5,
   })) {
     const radius = createRandom(tip.origin)(11, 13.5);
-    const { apex } = addBerry(scene, { ...tip, radius, ramp: BLACK_RAMP, gloss: 0.8, shadowStrength: 0.5 });
-    addOvoid(scene, { center: apex.origin, radius: 2.4, ramp: PURPLE_RAMP, outline: FINE_OUTLINE });
+    const { apex } = addBerry(scene, { ...tip, radius, ramp: palette.BLACK_RAMP, gloss: 0.8, shadowStrength: 0.5 });
+    addOvoid(scene, { center: apex.origin, radius: 2.4, ramp: palette.PURPLE_RAMP, outline: palette.FINE_OUTLINE });
   }
 }
 
 function addFlowerHead(scene: Scene, origin: Vector3): void {
   const head = { origin, center: new Vector3(925, 190, 190), axis: createDirection(16, 0.45), radius: 195 };
-  for (const tip of addCyme(scene, { ...head, tipCount: 115, branchCount: 3, pedicelRadius: 1.1 })) {
-    const floret = tiltTowardsViewer(tip, 0.9);
+  for (const tip of addCyme(scene, { ...head, tipCount: 62, branchCount: 3, pedicelRadius: 1.3 })) {
+    const floret = tiltTowardsViewer(tip, 1.4);
     if (createRandom(tip.origin)() < 0.18) {
-      addBerry(scene, { ...floret, radius: 7, ramp: PINK_RAMP, outline: FINE_OUTLINE });
+      addBerry(scene, { ...floret, radius: 7, ramp: PINK_RAMP, outline: palette.FINE_OUTLINE });
       continue;
     }
-    addFloret(scene, { ...floret, radius: 17, centerRamp: IVORY_RAMP });
-    addAntherRing(scene, { ...floret, radius: 7.5, antherRadius: 1.7, ramp: ANTHER_RAMP });
+    addFloret(scene, {
+      ...floret,
+      radius: 25,
+      hasPointedPetals: true,
+      centerRamp: PINK_RAMP,
+      outline: palette.FINE_OUTLINE,
+    });
+    addAntherRing(scene, { ...floret, radius: 9, antherRadius: 2.1, ramp: ANTHER_RAMP });
   }
 }
 
@@ -115,12 +113,12 @@ function addFlowerDetail(scene: Scene, origin: Vector3): void {
     antherRadius: 9,
     antherRamp: ANTHER_RAMP,
   });
-  addOvoid(scene, { center: origin, radius: 13, ramp: PINK_RAMP, outline: FINE_OUTLINE });
+  addOvoid(scene, { center: origin, radius: 13, ramp: PINK_RAMP, outline: palette.FINE_OUTLINE });
 }
 
 function composeScene(scene: Scene): void {
   const path = "560,1134 590,975 570,670 484,360,120";
-  const stem = addStem(scene, { ...STEM, path, radii: [17, 15, 12, 6.5], hasNodes: true, cutBase: "solid" });
+  const stem = addStem(scene, { ...STEM, path, radii: [17, 15, 12, 6.5], hasNodes: true, cutBase: "fleshy" });
   const branch = addStem(scene, { ...STEM, path: [stem.getNode(2), "760,500,120 868,345,170"], radii: [7, 5.5, 4.5] });
   addLeafPair(scene, stem.getNode(1), ["410,885,20 205,925,20", "770,860,20 980,820,20"], 186, 4);
   addLeafPair(scene, stem.getNode(2), ["385,585,-10 185,450,-20", "780,595,-50 1000,490,-100"], 165, 5);

@@ -7,7 +7,7 @@ import { addCyme } from "../organs/cyme";
 import { addElderLeaf, addElderTwig } from "../organs/elder";
 import { addBerry, addOvoid } from "../organs/fruit";
 import { addRingOutline } from "../organs/markings";
-import { BROWN_RAMP, FINE_OUTLINE, PURPLE_RAMP, RED_OUTLINE, WHITE_RAMP } from "../organs/palette";
+import * as palette from "../organs/palette";
 import { addSection } from "../organs/section";
 import { addStem } from "../organs/stem";
 import { createRamp, mixRamps } from "../rendering/color";
@@ -19,7 +19,7 @@ const BERRY = { ramp: BERRY_RAMP, gloss: 0.85, outline: { color: "#140a16", widt
 
 function addFruitHead(scene: Scene, origin: Vector3): void {
   const head = { origin, center: new Vector3(772, 858, 280), axis: createDirection(170, -0.06), radius: 352 };
-  const stalk = { ramp: STALK_RAMP, outline: { ...RED_OUTLINE, width: 0.8 } };
+  const stalk = { ramp: STALK_RAMP, outline: { ...palette.RED_OUTLINE, width: 0.8 } };
   const tips = addCyme(scene, {
     ...head,
     stalk,
@@ -31,7 +31,7 @@ function addFruitHead(scene: Scene, origin: Vector3): void {
   });
   for (const tip of tips) {
     const getRandom = createRandom(tip.origin);
-    const ramp = mixRamps(BERRY_RAMP, PURPLE_RAMP, getRandom() ** 4 * 0.6);
+    const ramp = mixRamps(BERRY_RAMP, palette.PURPLE_RAMP, getRandom() ** 4 * 0.6);
     addBerry(scene, { ...BERRY, ...tiltTowardsViewer(tip, 0.7), ramp, radius: getRandom(16, 20) });
   }
 }
@@ -49,7 +49,7 @@ function addBerrySection(scene: Scene, center: Vector3): void {
       axis,
       radius: 12,
       elongation: 1.5,
-      ramp: BROWN_RAMP,
+      ramp: palette.BROWN_RAMP,
       toneOffset: -0.25,
     });
   }
@@ -61,9 +61,9 @@ function addTwigDetail(scene: Scene): void {
     uCount: 4,
     vCount: 32,
     getPoint: (u, v) => offsetPoint(twig.getPoint(0).lerp(twig.surface.getPoint(0, v), u * 0.62), 0, 0, 2),
-    shadeFragment: ({ x, y }) => ({ color: WHITE_RAMP(0.25 + 0.2 * sampleNoise(x / 3, y / 3)), tone: 0 }),
+    shadeFragment: ({ x, y }) => ({ color: palette.WHITE_RAMP(0.25 + 0.2 * sampleNoise(x / 3, y / 3)), tone: 0 }),
   });
-  addRingOutline(scene, pith, 1, FINE_OUTLINE);
+  addRingOutline(scene, pith, 1, palette.FINE_OUTLINE);
 }
 
 function composeScene(scene: Scene): void {

@@ -9,7 +9,7 @@ import { addCyme } from "../organs/cyme";
 import { addElderLeaf, addElderTwig } from "../organs/elder";
 import { addFloret, addStamens, addWhorl } from "../organs/flower";
 import { addBerry, addOvoid } from "../organs/fruit";
-import { FINE_OUTLINE, GREEN_OUTLINE, STEM_RAMP } from "../organs/palette";
+import * as palette from "../organs/palette";
 import { addSection } from "../organs/section";
 import { addStem } from "../organs/stem";
 import { createRamp } from "../rendering/color";
@@ -75,7 +75,7 @@ function addFlowerDetail(scene: Scene, origin: Vector3): void {
     axis,
     radius: 18,
     ramp: OVARY_RAMP,
-    outline: FINE_OUTLINE,
+    outline: palette.FINE_OUTLINE,
     hatchOpacity: 0,
   });
   addFloret(scene, { ...tiltTowardsViewer(apex, 1), radius: 9, petalCount: 3, ramp: CREAM_RAMP });
@@ -86,11 +86,11 @@ function composeScene(scene: Scene): void {
     path: "330,1128 420,1060 490,960 528,858",
     radii: [21, 18, 15, 12],
     hasNodes: true,
-    secondaryRamp: STEM_RAMP,
+    secondaryRamp: palette.STEM_RAMP,
     secondaryWeights: [0, 0, 0, 0, 0.8],
   });
   const path = [twig.getPoint(0.97), "556,745,30 592,595,170"];
-  const shoot = addStem(scene, { path, radii: [12, 10, 7], hasNodes: true, outline: GREEN_OUTLINE });
+  const shoot = addStem(scene, { path, radii: [12, 10, 7], hasNodes: true, outline: palette.GREEN_OUTLINE });
   addElderLeaf(scene, [twig.getPoint(0.98), "395,800,10 248,825,20"], 205, 2);
   addElderLeaf(scene, [twig.getPoint(0.98), "730,790,10 945,760,10"], 190, 3);
   addElderLeaf(scene, [shoot.getNode(1), "410,610,-10 270,420,-30"], 235, 2);

@@ -8,7 +8,7 @@ import type { BladeStyle } from "../organs/blade/bladeStyle";
 import { BASE_LEAF, GREEN_SEPAL } from "../organs/blade/presets";
 import { PROFILES } from "../organs/blade/profiles";
 import { addWhorl } from "../organs/flower";
-import { addHairs } from "../organs/hairs";
+import { addHairs, addMarginHairs } from "../organs/hairs";
 import { addLeaf } from "../organs/leaf";
 import * as palette from "../organs/palette";
 import { type RevolvedStyle, addRevolvedSurface } from "../organs/revolvedSurface";
@@ -25,14 +25,20 @@ const LEAF: BladeStyle = {
   profile: "0,0.13 0.14,0.19 0.28,0.42 0.43,0.88 0.59,1 0.79,0.74 0.94,0.28 1,0",
   aspectRatio: 0.35,
   margin: { type: "crenate", count: 48, depth: 0.008 },
-  venation: "net",
-  veinCount: 9,
-  cellSize: 16,
-  cellRelief: 2.2,
+  veinCount: 8,
+  cellSize: 14,
+  cellRelief: 2.6,
+  cellVeinWidth: 2.6,
+  hatchOpacity: 0.15,
+  marginColor: "#e6ebd8",
+  marginOpacity: 0.8,
+  outline: { color: "#3a4a36", width: 1 },
+  toneOffset: 0.15,
   ramp: createRamp("#eef0d4 #b8c898 #82a068 #4f7048 #283f2c"),
   relief: 0.65,
   backRamp: FELT_RAMP,
 };
+const DOWN = { length: 5, slant: 0.6, curl: 0.3, color: "#fafbf0", width: 0.8, opacity: 0.5 };
 const ROSETTE_LEAVES = [
   { midrib: "800,960,-90 820,680,-130 920,390,-160", roll: [0, 6, 30] },
   { midrib: "794,960,-60 740,700,-70 610,440,-90", roll: [0, -14, -44] },
@@ -55,10 +61,10 @@ const UNDERSIDE_DETAIL = {
   ramp: FELT_RAMP,
   secondaryRamp: undefined,
   veinColor: "#f2f4de",
-  cellVeinOpacity: 0.6,
+  cellVeinOpacity: 0.7,
   cellRelief: 0.5,
   fold: 0.1,
-  toneOffset: 0.14,
+  toneOffset: 0.24,
 };
 const COROLLA: RevolvedStyle = {
   profile: "0,0.05 0.14,0.075 0.36,0.16 0.62,0.195 0.84,0.205 1,0.26",
@@ -92,13 +98,8 @@ const FLOWER_POSES = [
 
 function addDownyLeaf(scene: Scene, options: BladeOptions): void {
   const blade = addBlade(scene, options);
-  addHairs(scene, blade, {
-    count: Math.round(blade.length ** 2 / 110),
-    length: 4,
-    slant: 0.9,
-    color: "#f2f4e2",
-    opacity: 0.5,
-  });
+  addHairs(scene, blade, { ...DOWN, count: blade.length ** 2 / 50 });
+  addMarginHairs(scene, blade, { count: blade.length * 3, length: 5.5, color: "#7c8c70", width: 0.7 });
 }
 
 function addSpikeFlower(scene: Scene, stem: Stem, index: number): void {
@@ -152,7 +153,7 @@ function composeScene(scene: Scene): void {
     addDownyLeaf(scene, {
       ...LEAF,
       profile: PROFILES.attenuate,
-      cellSize: 10,
+      cellSize: 9,
       cellRelief: 1.1,
       veinCount: 6,
       midrib: [stem.getPoint(stemFraction), path],

@@ -7,24 +7,18 @@ import { BASE_LEAF, GREEN_SEPAL, WHITE_PETAL } from "../organs/blade/presets";
 import { type FlowerStyle, addFlower } from "../organs/flower";
 import { addBerry } from "../organs/fruit";
 import { addRaceme, addUmbel } from "../organs/inflorescence";
-import {
-  AUTUMN_RAMP,
-  BRIGHT_LEAF_RAMP,
-  FINE_OUTLINE,
-  GREEN_OUTLINE,
-  IVORY_RAMP,
-  PURPLE_RAMP,
-  STEM_RAMP,
-  WHITE_RAMP,
-  YELLOW_RAMP,
-} from "../organs/palette";
+import * as palette from "../organs/palette";
 import { type LeafPlacement, addPlacedLeaves } from "../organs/placedLeaves";
 import { type Stem, type StemStyle, addStem } from "../organs/stem";
 import { addTaproot } from "../organs/taproot";
 import { createRamp } from "../rendering/color";
 import type { PlantIllustration, Scene } from "../rendering/scene";
 
-const STEM: StemStyle = { secondaryRamp: PURPLE_RAMP, secondaryWeights: [0.4, 0.08, 0, 0], outline: GREEN_OUTLINE };
+const STEM: StemStyle = {
+  secondaryRamp: palette.PURPLE_RAMP,
+  secondaryWeights: [0.4, 0.08, 0, 0],
+  outline: palette.GREEN_OUTLINE,
+};
 const STEM_LEAF: BladeStyle = {
   ...BASE_LEAF,
   profile: "0,0 -0.13,0.14 -0.21,0.44 -0.11,0.84* 0.12,1 0.42,0.82* 0.72,0.42 1,0",
@@ -37,7 +31,7 @@ const STEM_LEAF: BladeStyle = {
   cellRelief: 0.1,
   veinOpacity: 0.55,
   ramp: createRamp("#f4f6c4 #c2d87c #88b250 #52823c #284a26"),
-  secondaryRamp: BRIGHT_LEAF_RAMP,
+  secondaryRamp: palette.BRIGHT_LEAF_RAMP,
   fold: 0.22,
   undulation: 0.22,
 };
@@ -69,14 +63,14 @@ const BASAL_LEAVES: LeafPlacement[] = [
 const FLOWER: FlowerStyle = {
   petal: { ...WHITE_PETAL, aspectRatio: 0.68, veinCount: 2, toneOffset: -0.16, shadowStrength: 0.3 },
   petalCount: 4,
-  centerRamp: AUTUMN_RAMP,
+  centerRamp: palette.AUTUMN_RAMP,
 };
 const DETAIL_FLOWER: FlowerStyle = {
   ...FLOWER,
   sepals: { blade: GREEN_SEPAL, lengthRatio: 0.36 },
-  stamens: { count: 6, lengthRatio: 0.26, antherRatio: 0.05, antherRamp: YELLOW_RAMP },
+  stamens: { count: 6, lengthRatio: 0.26, antherRatio: 0.05, antherRamp: palette.YELLOW_RAMP },
   centerRatio: 0.11,
-  centerRamp: STEM_RAMP,
+  centerRamp: palette.STEM_RAMP,
 };
 const FLOWER_OFFSETS = "-74,-14,20 -54,-66,10 56,-64,10 78,-10,20 -24,-14,60 30,-20,70 2,26,80";
 
@@ -94,7 +88,7 @@ function addSiliques(scene: Scene, stem: Stem, range: [number, number], nodeCoun
     const path = sampleRange(3, (t) =>
       offsetPoint(movePoint(origin, axis, t * length * 0.8), 0, -0.4 * length * t ** 1.5),
     );
-    addStem(scene, { path, radii: [2.6, 4, 3.6, 4, 3.6, 3.8, 1.2], toneOffset: -0.05, outline: FINE_OUTLINE });
+    addStem(scene, { path, radii: [2.6, 4, 3.6, 4, 3.6, 3.8, 1.2], toneOffset: -0.05, outline: palette.FINE_OUTLINE });
   }
 }
 
@@ -110,9 +104,9 @@ function addFlowerCluster(scene: Scene, stem: Stem, scale: number): void {
       ...tip,
       radius: 6,
       elongation: 1.5,
-      secondaryRamp: WHITE_RAMP,
+      secondaryRamp: palette.WHITE_RAMP,
       secondaryWeights: [0, 0.3, 1],
-      outline: FINE_OUTLINE,
+      outline: palette.FINE_OUTLINE,
       toneOffset: -0.15,
     });
   }
@@ -131,7 +125,7 @@ function composeScene(scene: Scene): void {
   const branch = addStem(scene, {
     path: [stem.getNode(4), "560,400,-50 700,310,-40 776,196"],
     radii: [5, 2.8],
-    outline: GREEN_OUTLINE,
+    outline: palette.GREEN_OUTLINE,
   });
   addSiliques(scene, branch, [0.7, 0.9], 5);
   addFlowerCluster(scene, branch, 0.88);
@@ -139,7 +133,7 @@ function composeScene(scene: Scene): void {
   const root = addTaproot(scene, {
     path: "900,1076,10 906,1112,10 950,1138 1010,1146",
     radii: [12, 8, 4, 1],
-    ramp: IVORY_RAMP,
+    ramp: palette.IVORY_RAMP,
     lateralCount: 3,
     lateralLength: 30,
   });

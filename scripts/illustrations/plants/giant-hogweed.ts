@@ -8,7 +8,7 @@ import { addFloret } from "../organs/flower";
 import { addHairs } from "../organs/hairs";
 import { type UmbelStyle, addCompoundUmbel } from "../organs/inflorescence";
 import { addLeaf } from "../organs/leaf";
-import { BRIGHT_LEAF_RAMP, FINE_OUTLINE, GREEN_OUTLINE, RED_BARK_RAMP, UNDERSIDE_RAMP } from "../organs/palette";
+import * as palette from "../organs/palette";
 import { addSection } from "../organs/section";
 import { type Stem, type StemOptions, type StemStyle, addStem } from "../organs/stem";
 import { PALE_FLORET_OUTLINE, addLeafSheath } from "../organs/umbellifer";
@@ -16,7 +16,7 @@ import { createRamp } from "../rendering/color";
 import type { PlantIllustration, Scene } from "../rendering/scene";
 
 const BLOTCHES = { ramp: createRamp("#c8808c #a4445c #7e2a46 #541a32 #2e0e1c"), size: 8, coverage: 0.4 };
-const STEM: StemStyle = { blotches: BLOTCHES, outline: GREEN_OUTLINE, grooveCount: 18, hatchOpacity: 0.3 };
+const STEM: StemStyle = { blotches: BLOTCHES, outline: palette.GREEN_OUTLINE, grooveCount: 18, hatchOpacity: 0.3 };
 const BRISTLE = { color: "#fffef4", width: 1.1, opacity: 1 };
 const LEAFLET: BladeStyle = {
   ...BASE_LEAF,
@@ -28,8 +28,8 @@ const LEAFLET: BladeStyle = {
   margin: { type: "serrate", count: 64, depth: 0.018 },
   lobeVeinAngle: 54,
   veinCount: 9,
-  ramp: BRIGHT_LEAF_RAMP,
-  outline: { ...GREEN_OUTLINE, width: 1 },
+  ramp: palette.BRIGHT_LEAF_RAMP,
+  outline: { ...palette.GREEN_OUTLINE, width: 1 },
   fold: 0.2,
   toneOffset: 0.1,
 };
@@ -65,7 +65,7 @@ function addFlowerHead(scene: Scene, peduncle: Stem, rayLength: number, rayCount
     addFloret(scene, {
       ...tiltTowardsViewer(tip, 1.1),
       radius: 7 + 4.5 * tip.fraction ** 2,
-      centerRamp: UNDERSIDE_RAMP,
+      centerRamp: palette.UNDERSIDE_RAMP,
       outline: PALE_FLORET_OUTLINE,
     });
   }
@@ -76,7 +76,7 @@ function addBristleRing(scene: Scene, stem: Stem, t: number): void {
   const ring = addStem(scene, {
     path: [stem.getPoint(t - 0.006), stem.getPoint(t + 0.006)],
     radii: [radius],
-    outline: FINE_OUTLINE,
+    outline: palette.FINE_OUTLINE,
   });
   addHairs(scene, ring, { count: 90, length: 20, slant: -0.5 });
   addHairs(scene, ring, { ...BRISTLE, count: 150, length: 19, slant: -0.6 });
@@ -98,10 +98,10 @@ function addFruitDetail(scene: Scene, center: Vector3): void {
     addStem(scene, {
       path,
       radii: [1, 2.2, 5],
-      ramp: RED_BARK_RAMP,
+      ramp: palette.RED_BARK_RAMP,
       hasRoundedTip: true,
       toneOffset: 0.2,
-      outline: FINE_OUTLINE,
+      outline: palette.FINE_OUTLINE,
     });
   }
 }

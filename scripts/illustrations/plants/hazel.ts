@@ -49,7 +49,7 @@ const NUT: NutStyle = {
 };
 const HUSK_RAMP = createRamp("#f6f4c4 #d4dc88 #a4b85a #6c843a #3e4e22");
 const HUSK_CUP: RevolvedStyle = {
-  profile: "-0.16,0.07 -0.04,0.28 0.18,0.46 0.42,0.5",
+  profile: "-0.16,0.07 -0.07,0.3 0.18,0.49 0.56,0.52",
   ramp: HUSK_RAMP,
   ribs: { count: 14, depth: 0.03 },
   toneOffset: -0.1,
@@ -65,7 +65,7 @@ const HUSK_LOBE: BladeStyle = {
   veinCount: 2,
   fold: 0.1,
   arch: -0.15,
-  undulation: 0.2,
+  undulation: 0.08,
 };
 const CATKIN_SCALES: RevolvedStyle = {
   profile: "0,0.3 0.4,0.72 1,0.88",
@@ -90,8 +90,8 @@ function addHuskedNut(scene: Scene, { origin: start, axis }: Attachment, length:
   addStem(scene, { path: [start, origin], radii: [7, 12] });
   addNut(scene, { ...NUT, origin, axis, length });
   addRevolvedSurface(scene, { ...HUSK_CUP, origin, axis, length });
-  const rim = { origin: movePoint(origin, axis, length * 0.26), axis, baseRadius: length * 0.47 };
-  addWhorl(scene, { ...rim, blade: HUSK_LOBE, count: 9, length: length * 0.62, elevations: [86, 76], jitter: 5 });
+  const rim = { origin: movePoint(origin, axis, length * 0.3), axis, baseRadius: length * 0.53 };
+  addWhorl(scene, { ...rim, blade: HUSK_LOBE, count: 9, length: length * 0.62, elevations: [86, 80], jitter: 3 });
 }
 
 function addNutCluster(scene: Scene, start: Vector3, origin: Vector3, angles: number[]): void {

@@ -11,14 +11,20 @@ import { addDividedLeaf } from "../organs/compoundLeaf";
 import { addFloret } from "../organs/flower";
 import { addHairs } from "../organs/hairs";
 import { type UmbelStyle, addUmbel } from "../organs/inflorescence";
-import { BRIGHT_LEAF_RAMP, CRIMSON_RAMP, FINE_OUTLINE, GREEN_OUTLINE, IVORY_RAMP } from "../organs/palette";
+import * as palette from "../organs/palette";
 import { addRoots } from "../organs/roots";
 import { type Stem, type StemStyle, addStem } from "../organs/stem";
 import { PALE_FLORET_OUTLINE, addLeafSheath, addSchizocarp } from "../organs/umbellifer";
 import { createRamp } from "../rendering/color";
 import type { PlantIllustration, Scene } from "../rendering/scene";
 
-const STEM: StemStyle = { outline: GREEN_OUTLINE, ridgeCount: 8, grooveCount: 16, hatchOpacity: 0.3 };
+const STEM: StemStyle = { outline: palette.GREEN_OUTLINE, ridgeCount: 8, grooveCount: 16, hatchOpacity: 0.3 };
+const SHEATH: StemStyle = {
+  ...STEM,
+  secondaryRamp: palette.IVORY_RAMP,
+  secondaryWeights: [0.7, 0.55, 0],
+  toneOffset: -0.08,
+};
 const TUBER_RAMP = createRamp("#fff9e4 #f0dfb4 #d4b884 #a08254 #5e4a30");
 const SEGMENT: BladeStyle = {
   ...BASE_LEAF,
@@ -28,8 +34,8 @@ const SEGMENT: BladeStyle = {
   veinCount: 0,
   cellSize: undefined,
   ramp: createRamp("#e4eeb4 #9cc068 #5c9444 #346a34 #1a3c22"),
-  secondaryRamp: BRIGHT_LEAF_RAMP,
-  outline: FINE_OUTLINE,
+  secondaryRamp: palette.BRIGHT_LEAF_RAMP,
+  outline: palette.FINE_OUTLINE,
   relief: 0.2,
   gloss: 0.12,
   veinStrokeOpacity: 0.35,
@@ -48,7 +54,7 @@ const TUBERS = [
 function addDropwortLeaf(scene: Scene, path: PathInput, radius: number, pairCount: number): void {
   const stalk = addDividedLeaf(scene, {
     path,
-    stalk: { outline: GREEN_OUTLINE, radii: [radius, radius * 0.6, 1.3] },
+    stalk: { outline: palette.GREEN_OUTLINE, radii: [radius, radius * 0.6, 1.3] },
     segment: SEGMENT,
     segmentLength: 68,
     pairCounts: [pairCount, 3, 1],
@@ -56,7 +62,7 @@ function addDropwortLeaf(scene: Scene, path: PathInput, radius: number, pairCoun
     branchRatios: [0.46, 0.28, 0.11],
     angle: 54,
   });
-  addLeafSheath(scene, stalk, radius * 15, STEM);
+  addLeafSheath(scene, stalk, radius * 16, SHEATH);
 }
 
 function addFlowerHead(scene: Scene, peduncle: Stem, rayLength: number, rayCount: number): void {
@@ -76,9 +82,9 @@ function addFlowerHead(scene: Scene, peduncle: Stem, rayLength: number, rayCount
       spread: 105,
     })) {
       const floret = tiltTowardsViewer(tip, 0.9);
-      addFloret(scene, { ...floret, radius: 9.5, centerRamp: IVORY_RAMP, outline: PALE_FLORET_OUTLINE });
+      addFloret(scene, { ...floret, radius: 9.5, centerRamp: palette.IVORY_RAMP, outline: PALE_FLORET_OUTLINE });
       if (createRandom(tip.origin)() < 0.25)
-        addAntherRing(scene, { ...floret, radius: 8, antherRadius: 1.1, ramp: CRIMSON_RAMP });
+        addAntherRing(scene, { ...floret, radius: 8, antherRadius: 1.1, ramp: palette.CRIMSON_RAMP });
     }
   }
 }
@@ -138,12 +144,12 @@ function composeScene(scene: Scene): void {
   });
   const branch = { ...STEM, grooveCount: 8, radii: [8, 5.5, 3.6] };
   addFlowerHead(scene, stem, 182, 19);
-  addFlowerHead(scene, addStem(scene, { ...branch, path: [stem.getNode(2), "390,440,40 262,305,60"] }), 148, 13);
-  addFlowerHead(scene, addStem(scene, { ...branch, path: [stem.getNode(3), "820,375,40 955,280,60"] }), 140, 12);
+  addFlowerHead(scene, addStem(scene, { ...branch, path: [stem.getNode(2), "440,410,-50 262,300,-20"] }), 148, 13);
+  addFlowerHead(scene, addStem(scene, { ...branch, path: [stem.getNode(3), "770,335,-50 955,270,-20"] }), 140, 12);
   addDropwortLeaf(scene, [stem.getPoint(0.02), "460,775,30 290,725,50 108,735,40"], 7, 4);
   addDropwortLeaf(scene, [stem.getNode(1), "740,705,30 920,705,50 1096,770,40"], 6.5, 4);
-  addDropwortLeaf(scene, [stem.getNode(2), "460,500,-70 290,455,-130"], 4.5, 3);
-  addDropwortLeaf(scene, [stem.getNode(3), "760,430,-70 940,440,-130"], 4, 3);
+  addDropwortLeaf(scene, [stem.getNode(2), "450,535,30 240,480,20"], 6, 3);
+  addDropwortLeaf(scene, [stem.getNode(3), "750,440,30 950,468,20"], 5.6, 3);
   addTubers(scene, stem.getNode(0));
   addDetails(scene);
 }

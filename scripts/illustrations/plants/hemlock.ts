@@ -9,7 +9,7 @@ import { addDividedLeaf } from "../organs/compoundLeaf";
 import { addFloret } from "../organs/flower";
 import { addBerry, addOvoid } from "../organs/fruit";
 import { type UmbelStyle, addCompoundUmbel } from "../organs/inflorescence";
-import { BRIGHT_LEAF_RAMP, FINE_OUTLINE, GREEN_OUTLINE, IVORY_RAMP } from "../organs/palette";
+import * as palette from "../organs/palette";
 import { addRevolvedSurface } from "../organs/revolvedSurface";
 import { type Stem, type StemStyle, addStem } from "../organs/stem";
 import { createRamp } from "../rendering/color";
@@ -19,7 +19,7 @@ const BLOTCHES = { ramp: createRamp("#c088a0 #97486e #742c52 #4c1a38 #2a0e20"), 
 const STEM: StemStyle = {
   ramp: createRamp("#e6edcc #b8cc9c #88a674 #587650 #31472f"),
   blotches: BLOTCHES,
-  outline: GREEN_OUTLINE,
+  outline: palette.GREEN_OUTLINE,
   hatchOpacity: 0.3,
 };
 const SEGMENT: BladeStyle = {
@@ -33,8 +33,8 @@ const SEGMENT: BladeStyle = {
   }),
   veinCount: 0,
   cellSize: undefined,
-  ramp: BRIGHT_LEAF_RAMP,
-  outline: FINE_OUTLINE,
+  ramp: palette.BRIGHT_LEAF_RAMP,
+  outline: palette.FINE_OUTLINE,
   relief: 0.15,
   veinOpacity: 0.3,
   veinStrokeOpacity: 0.3,
@@ -76,11 +76,23 @@ function addFruitDetail(scene: Scene, origin: Vector3): void {
   const apex = movePoint(origin, axis, length);
   const profile = "0,0.02 0.08,0.25 0.38,0.41 0.75,0.31 1,0.08";
   const ribs = { count: 10, depth: 0.13, waviness: 0.02 };
-  addRevolvedSurface(scene, { origin, axis, length, profile, ribs, outline: GREEN_OUTLINE, hatchOpacity: 0.15 });
-  addOvoid(scene, { center: apex, axis, radius: 17, elongation: 0.45, ramp: IVORY_RAMP });
+  addRevolvedSurface(scene, {
+    origin,
+    axis,
+    length,
+    profile,
+    ribs,
+    outline: palette.GREEN_OUTLINE,
+    hatchOpacity: 0.15,
+  });
+  addOvoid(scene, { center: apex, axis, radius: 17, elongation: 0.45, ramp: palette.IVORY_RAMP });
   addStem(scene, { path: [origin, movePoint(origin, axis, -34)], radii: [4, 3.2] });
   for (const degrees of [-50, 58]) {
-    addStem(scene, { path: [apex, movePoint(apex, createDirection(degrees), 30)], radii: [3, 1.8], ramp: IVORY_RAMP });
+    addStem(scene, {
+      path: [apex, movePoint(apex, createDirection(degrees), 30)],
+      radii: [3, 1.8],
+      ramp: palette.IVORY_RAMP,
+    });
   }
 }
 
@@ -98,7 +110,7 @@ function composeScene(scene: Scene): void {
     addFloret(scene, { ...tiltTowardsViewer(tip, 1.2), radius: 9.5 });
   }
   for (const tip of addUmbelRays(scene, rightBranch, 150, 12)) {
-    addBerry(scene, { ...tip, radius: 4.8, elongation: 1.2, outline: FINE_OUTLINE, shadowStrength: 0.4 });
+    addBerry(scene, { ...tip, radius: 4.8, elongation: 1.2, outline: palette.FINE_OUTLINE, shadowStrength: 0.4 });
   }
   addHemlockLeaf(scene, [stem.getNode(1), "430,925,30 255,866,40 84,826,30"], 7.5, 8);
   addHemlockLeaf(scene, [stem.getNode(3), "400,520,-50 190,466,-90"], 4.5, -8);

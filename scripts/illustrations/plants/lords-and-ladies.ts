@@ -24,15 +24,19 @@ const LEAF: BladeStyle = {
   ...BASE_LEAF,
   profile: PROFILES.sagittate,
   aspectRatio: 0.74,
-  venation: "net",
+  venation: "bordered",
   veinCount: 5,
-  cellSize: 27,
+  cellSize: 24,
   cellRelief: 0.022,
-  cellVeinOpacity: 0.32,
-  midribWidth: 8,
+  cellVeinOpacity: 0.6,
+  cellVeinWidth: 2.5,
+  veinColor: "#b4cc7c",
+  veinOpacity: 0.95,
+  hatchOpacity: 0.2,
+  midribWidth: 9,
   relief: 0.42,
-  gloss: 0.14,
-  toneOffset: 0.14,
+  gloss: 0.06,
+  toneOffset: 0.22,
   spots: { count: 22, radius: 10.5, color: "#2c1a2a" },
   ramp: palette.BRIGHT_LEAF_RAMP,
 };
@@ -49,6 +53,20 @@ const LEAVES = [
     roll: [4, -8, -40],
   },
 ];
+/** Unspotted and almost unlobed: the stage that is picked in mistake for wild garlic or sorrel. */
+const YOUNG_LEAF = {
+  ...LEAF,
+  profile: "0,0 -0.03,0.24 -0.02,0.58 0.12,0.9 0.38,1 0.68,0.76 0.9,0.3 1,0",
+  aspectRatio: 0.54,
+  spots: undefined,
+  cellSize: 19,
+  midribWidth: 7.5,
+  toneOffset: 0.17,
+  petiolePath: "580,1050,20 626,982,40",
+  midrib: "716,934,60 830,880,70 950,790,60",
+  roll: [4, 14],
+  petiole: { ...STALK, radii: [8, 6, 5, 4, 2] },
+};
 const SHEATH: BladeStyle = {
   ...DRY_SEPAL,
   profile: "0,0.8 0.25,1 0.6,0.8 0.85,0.4 1,0",
@@ -83,7 +101,7 @@ function addRootstock(scene: Scene): void {
 
 /** A separate cut stalk, because the berries ripen after the leaves and the spathe have died back. */
 function addFruitingSpike(scene: Scene): void {
-  const stalk = addStem(scene, { path: "990,1142 1002,980 1036,770", radii: [11, 10, 10], cutBase: "solid" });
+  const stalk = addStem(scene, { path: "1052,1142 1064,980 1098,770", radii: [11, 10, 10], cutBase: "solid" });
   const scar = offsetPoint(stalk.getPoint(0.44), 0, 0, 12);
   for (const degrees of [160, 188, 214]) {
     addLeaf(scene, { blade: DRY_SEPAL, origin: scar, axis: createDirection(degrees, 0.2), length: 72, twist: 70 });
@@ -113,6 +131,7 @@ function addFruitingSpike(scene: Scene): void {
 function composeScene(scene: Scene): void {
   const petiole = { ...STALK, radii: [13, 11, 8.5, 7, 6.5, 5.6, 2.6] };
   for (const leaf of LEAVES) addStalkedLeaf(scene, { ...LEAF, ...leaf, petiole });
+  addStalkedLeaf(scene, YOUNG_LEAF);
   addStem(scene, { ...STALK, path: "570,1050,14 578,880,40 568,712,60", radii: [13, 10, 9, 10.5] });
   addSpathe(scene, new Vector3(569, 728, 60), 680);
   const spadixRadii = [6, 6, 6.5, 8, 14, 17.5, 18, 16.5, 13];

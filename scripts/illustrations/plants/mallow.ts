@@ -6,7 +6,7 @@ import { BASE_LEAF } from "../organs/blade/presets";
 import { createPalmateProfile } from "../organs/blade/profiles";
 import { addHairs } from "../organs/hairs";
 import { addMallowBud, addMallowFlower, addMallowFruit } from "../organs/mallowFlower";
-import { BRIGHT_LEAF_RAMP, GREEN_OUTLINE, PURPLE_RAMP } from "../organs/palette";
+import * as palette from "../organs/palette";
 import { type LeafPlacement, addPlacedLeaves } from "../organs/placedLeaves";
 import { addStem } from "../organs/stem";
 import type { PlantIllustration, Scene } from "../rendering/scene";
@@ -19,7 +19,7 @@ const LEAF: BladeStyle = {
   veinCount: 4,
   midribWidth: 4,
   cellSize: 12,
-  ramp: BRIGHT_LEAF_RAMP,
+  ramp: palette.BRIGHT_LEAF_RAMP,
   fold: 0.12,
   arch: 0.1,
   undulation: 0.25,
@@ -64,16 +64,21 @@ function composeScene(scene: Scene): void {
     radii: [13, 11, 8, 4],
     hasNodes: true,
     cutBase: "solid",
-    secondaryRamp: PURPLE_RAMP,
+    secondaryRamp: palette.PURPLE_RAMP,
     secondaryWeights: [0.35, 0.1, 0],
-    outline: GREEN_OUTLINE,
+    outline: palette.GREEN_OUTLINE,
   });
   addHairs(scene, stem, { count: 900, length: 8 });
   for (const { petiole } of addPlacedLeaves(scene, stem, {
     blade: LEAF,
     placements: LEAVES,
-    petioleRadiusRatios: [0.03, 0.022, 0.02],
-    petiole: { secondaryRamp: PURPLE_RAMP, secondaryWeights: [0, 0, 0, 0.2, 1], outline: GREEN_OUTLINE },
+    petioleRadiusRatios: [0.03, 0.022, 0.015],
+    endsAtBlade: true,
+    petiole: {
+      secondaryRamp: palette.PURPLE_RAMP,
+      secondaryWeights: [0, 0, 0, 0.1, 0.5],
+      outline: palette.GREEN_OUTLINE,
+    },
   })) {
     addHairs(scene, petiole, { count: petiole.length * 0.6, length: 6 });
   }

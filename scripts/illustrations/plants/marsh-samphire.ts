@@ -3,19 +3,19 @@ import { movePoint, rotateFrame } from "../geometry/frame";
 import { interpolateValues } from "../geometry/interpolation";
 import { createRandom } from "../geometry/random";
 import { addOvoid } from "../organs/fruit";
-import { BROWN_RAMP, FINE_OUTLINE, YELLOW_RAMP } from "../organs/palette";
+import * as palette from "../organs/palette";
 import { type RevolvedStyle, addRevolvedSurface } from "../organs/revolvedSurface";
 import { addRoots } from "../organs/roots";
 import { addStem } from "../organs/stem";
 import { type ColorRamp, createRamp } from "../rendering/color";
 import type { PlantIllustration, Scene, Surface } from "../rendering/scene";
 
-interface JointedStemOptions {
+type JointedStemOptions = {
   curve: Curve;
   segmentCount: number;
   radius: number;
   ramp?: ColorRamp;
-}
+};
 
 const GREEN_RAMP = createRamp("#eaf5c0 #a9d070 #6aa648 #3a7638 #1c4426");
 const RED_RAMP = createRamp("#fad8b0 #e8906c #cc5048 #932c38 #521828");
@@ -130,11 +130,17 @@ function addSpikeDetail(scene: Scene): void {
         axis,
         radius,
         elongation: 0.35,
-        outline: FINE_OUTLINE,
+        outline: palette.FINE_OUTLINE,
         toneOffset: -0.15,
         shadowStrength: 0.3,
       });
-      addOvoid(scene, { center: apex.origin, radius: 3, ramp: YELLOW_RAMP, outline: FINE_OUTLINE, toneOffset: -0.2 });
+      addOvoid(scene, {
+        center: apex.origin,
+        radius: 3,
+        ramp: palette.YELLOW_RAMP,
+        outline: palette.FINE_OUTLINE,
+        toneOffset: -0.2,
+      });
     }
   }
 }
@@ -149,10 +155,10 @@ function composeScene(scene: Scene): void {
   const taproot = addStem(scene, {
     path: "535,1016 540,1070 528,1110 534,1150",
     radii: [14.5, 8, 1],
-    ramp: BROWN_RAMP,
+    ramp: palette.BROWN_RAMP,
     toneOffset: -0.15,
   });
-  addRoots(scene, { origin: taproot.getPoint(0.4), count: 6, length: 64, spread: 4, ramp: BROWN_RAMP });
+  addRoots(scene, { origin: taproot.getPoint(0.4), count: 6, length: 64, spread: 4, ramp: palette.BROWN_RAMP });
   addJointedStem(scene, {
     curve: createCurve("930,1148 924,1040 940,940"),
     segmentCount: 6,

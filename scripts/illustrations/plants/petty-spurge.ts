@@ -14,12 +14,12 @@ import { addStemSegment } from "../organs/stemSegment";
 import { createRamp } from "../rendering/color";
 import type { PlantIllustration, Scene } from "../rendering/scene";
 
-interface Ray {
+type Ray = {
   start: Vector3;
   degrees: number;
   length: number;
   forkCount: number;
-}
+};
 
 const LIME_RAMP = createRamp("#f6f6c0 #cfdc78 #9cba4c #628a38 #345226");
 const STEM = { outline: palette.GREEN_OUTLINE, secondaryRamp: palette.RED_BARK_RAMP, secondaryWeights: [0.7, 0.2, 0] };

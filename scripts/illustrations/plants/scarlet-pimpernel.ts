@@ -14,10 +14,10 @@ import { addStemSegment } from "../organs/stemSegment";
 import { createRamp } from "../rendering/color";
 import type { PlantIllustration, Scene } from "../rendering/scene";
 
-interface Shoot {
+type Shoot = {
   path: string;
   pedicels: { nodeIndex: number; path: string; addOrgan(scene: Scene, attachment: Attachment): void }[];
-}
+};
 
 const CROWN = new Vector3(470, 1040, 0);
 const STEM = { radii: [6.8, 5.8, 3.4], ridgeCount: 4, grooveCount: 4, outline: palette.GREEN_OUTLINE };

@@ -7,7 +7,7 @@ import { type ClusteredSpikeStyle, addSpikeClusters } from "../organs/clusteredS
 import { addFlower } from "../organs/flower";
 import { addLeaf } from "../organs/leaf";
 import { addLongitudinalStrokes } from "../organs/markings";
-import { CRIMSON_RAMP, GREEN_OUTLINE, STEM_RAMP, YELLOW_RAMP } from "../organs/palette";
+import * as palette from "../organs/palette";
 import { type LeafPlacement, addPlacedLeaves } from "../organs/placedLeaves";
 import { type Stem, type StemStyle, addStem } from "../organs/stem";
 import { addTaproot } from "../organs/taproot";
@@ -15,11 +15,11 @@ import { createRamp } from "../rendering/color";
 import type { PlantIllustration, Scene, Stroke } from "../rendering/scene";
 
 const STALK: StemStyle = {
-  secondaryRamp: CRIMSON_RAMP,
+  secondaryRamp: palette.CRIMSON_RAMP,
   secondaryWeights: [0.65, 0.15, 0, 0],
   grooveCount: 6,
   toneOffset: -0.14,
-  outline: GREEN_OUTLINE,
+  outline: palette.GREEN_OUTLINE,
 };
 const LEAF: BladeStyle = {
   ...BASE_LEAF,
@@ -63,8 +63,8 @@ const SPIKE: ClusteredSpikeStyle = {
   startFraction: 0.25,
   clusterSize: 3,
   budRadii: [7, 6.2, 3.6],
-  ramp: STEM_RAMP,
-  floret: { petalCount: 5, centerRamp: YELLOW_RAMP, extent: 0.6 },
+  ramp: palette.STEM_RAMP,
+  floret: { petalCount: 5, centerRamp: palette.YELLOW_RAMP, extent: 0.6 },
 };
 const BRANCHES = [
   { nodeIndex: 2, path: "880,500,-30 1020,420,-10 1140,400", degrees: 92, length: 220 },
@@ -107,7 +107,7 @@ function addFlowerDetail(scene: Scene): void {
     marginColor: "#b0505a",
     toneOffset: 0.08,
   };
-  const stamens = { count: 5, lengthRatio: 0.42, antherRatio: 0.075, antherRamp: YELLOW_RAMP };
+  const stamens = { count: 5, lengthRatio: 0.42, antherRatio: 0.075, antherRamp: palette.YELLOW_RAMP };
   addFlower(scene, {
     origin: new Vector3(1060, 1066, 0),
     axis: createDirection(-20, 6),

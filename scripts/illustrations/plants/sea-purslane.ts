@@ -4,7 +4,7 @@ import { addBlade } from "../organs/blade/blade";
 import type { BladeStyle } from "../organs/blade/bladeStyle";
 import { type ClusteredSpikeStyle, addSpikeClusters } from "../organs/clusteredSpike";
 import { addPairedShoot } from "../organs/pairedShoot";
-import { BROWN_RAMP, GRAY_BARK_RAMP, YELLOW_RAMP } from "../organs/palette";
+import * as palette from "../organs/palette";
 import { addStem } from "../organs/stem";
 import { createRamp, mixRamps } from "../rendering/color";
 import type { PlantIllustration, Scene } from "../rendering/scene";
@@ -45,7 +45,7 @@ const SPIKE: ClusteredSpikeStyle = {
   startFraction: 0.34,
   clusterSize: 5,
   budRadii: [5, 4.6, 3.4],
-  ramp: mixRamps(YELLOW_RAMP, BROWN_RAMP, 0.45),
+  ramp: mixRamps(palette.YELLOW_RAMP, palette.BROWN_RAMP, 0.45),
 };
 /** `t` is the fraction of the woody stem at which each shoot starts; `spike` continues from the shoot's tip. */
 const SHOOTS = [
@@ -76,10 +76,21 @@ function addPanicle(scene: Scene, path: PathInput): void {
 }
 
 function composeScene(scene: Scene): void {
-  const bark = { ramp: GRAY_BARK_RAMP, secondaryRamp: BROWN_RAMP, grooveCount: 12, roughness: 0.12, hasNodes: true };
+  const bark = {
+    ramp: palette.GRAY_BARK_RAMP,
+    secondaryRamp: palette.BROWN_RAMP,
+    grooveCount: 12,
+    roughness: 0.12,
+    hasNodes: true,
+  };
   const woodyPath = "70,1128 200,1072 340,1056 480,1016 630,1016 780,980";
   const woodyStem = addStem(scene, { ...bark, path: woodyPath, radii: [18, 14, 6], cutBase: "solid" });
-  const style = { ramp: SHOOT_RAMP, secondaryRamp: BROWN_RAMP, secondaryWeights: [1, 0.3, 0, 0], radii: [8.5, 6, 3.6] };
+  const style = {
+    ramp: SHOOT_RAMP,
+    secondaryRamp: palette.BROWN_RAMP,
+    secondaryWeights: [1, 0.3, 0, 0],
+    radii: [8.5, 6, 3.6],
+  };
   for (const { t, path, length, spike } of SHOOTS) {
     const stem = addPairedShoot(scene, {
       stem: { ...style, path: [woodyStem.getPoint(t), path] },

@@ -15,11 +15,11 @@ import { createRamp } from "../rendering/color";
 import type { PlantIllustration, Scene } from "../rendering/scene";
 
 /** The leaves and fruit at stem fraction `t`; angles are degrees clockwise from up. */
-interface Spur {
+type Spur = {
   t: number;
   leafAngles?: number[];
   fruitAngles?: number[];
-}
+};
 
 const BARK: StemStyle = {
   ramp: createRamp("#b5a9a0 #726560 #4a3e3c #2d2426 #171214"),

@@ -1,35 +1,26 @@
 import { Vector3 } from "three";
 import { parsePath } from "../geometry/curve";
-import { createDirection, movePoint, offsetPoint } from "../geometry/frame";
+import { createDirection, offsetPoint } from "../geometry/frame";
 import { createRandom } from "../geometry/random";
 import type { BladeStyle } from "../organs/blade/bladeStyle";
 import { BASE_LEAF, GREEN_SEPAL } from "../organs/blade/presets";
 import { type ClusteredSpikeStyle, addSpikeClusters } from "../organs/clusteredSpike";
+import { addHairRow, createTubeRow } from "../organs/hairRow";
 import { addHairs } from "../organs/hairs";
 import { addLeaf } from "../organs/leaf";
-import {
-  BRIGHT_LEAF_RAMP,
-  FINE_OUTLINE,
-  GREEN_OUTLINE,
-  LEAF_RAMP,
-  PURPLE_RAMP,
-  STEM_RAMP,
-  WHITE_RAMP,
-} from "../organs/palette";
+import * as palette from "../organs/palette";
 import { type LeafPlacement, addPlacedLeaves } from "../organs/placedLeaves";
-import { addRevolvedSurface } from "../organs/revolvedSurface";
-import { arrangeAlongStem } from "../organs/shoot";
 import { type Stem, type StemStyle, addStem } from "../organs/stem";
+import { addStemSegment } from "../organs/stemSegment";
 import { createRamp } from "../rendering/color";
 import type { PlantIllustration, Scene } from "../rendering/scene";
 
 const STEM: StemStyle = {
-  ridgeCount: 4,
-  grooveCount: 4,
-  secondaryRamp: PURPLE_RAMP,
-  secondaryWeights: [0.55, 0.25, 0.05, 0],
-  outline: GREEN_OUTLINE,
-  cutBase: "solid",
+  crossSection: "square",
+  secondaryRamp: palette.PURPLE_RAMP,
+  secondaryWeights: [0.1, 0.05, 0, 0],
+  outline: palette.GREEN_OUTLINE,
+  cutBase: "fleshy",
 };
 const LEAF: BladeStyle = {
   ...BASE_LEAF,
@@ -45,7 +36,11 @@ const LEAF: BladeStyle = {
   ramp: createRamp("#e0e8b4 #9cb86c #5f8c48 #376038 #1b3522"),
   toneOffset: 0.12,
 };
-const YOUNG_LEAF: Partial<BladeStyle> = { ramp: BRIGHT_LEAF_RAMP, secondaryRamp: LEAF_RAMP, toneOffset: 0.03 };
+const YOUNG_LEAF: Partial<BladeStyle> = {
+  ramp: palette.BRIGHT_LEAF_RAMP,
+  secondaryRamp: palette.LEAF_RAMP,
+  toneOffset: 0.03,
+};
 const FLOWERING_LEAVES: LeafPlacement[] = [
   { nodeIndex: 1, midrib: "318,900,20 190,960,40 72,1110,20", roll: [-5, -14, -30] },
   { nodeIndex: 1, midrib: "510,920,-70 630,990,-100 730,1136,-120", roll: [18, 26, 40] },
@@ -114,43 +109,27 @@ function addTassels(scene: Scene, node: Vector3, scale: number): void {
 }
 
 function addStemDetail(scene: Scene): void {
-  const stem = addStem(scene, {
-    ...STEM,
-    path: "980,420 1004,270 1036,110",
-    radii: [27, 26],
-    secondaryWeights: [0.25, 0],
-    toneOffset: -0.06,
-  });
-  addHairs(scene, stem, { count: 500, length: 8 });
-  for (const { origin, axis } of arrangeAlongStem(stem, { arrangement: "spiral", nodeCount: 30, angles: [76] })) {
-    addRevolvedSurface(scene, {
-      origin: movePoint(origin, axis, 24),
-      axis,
-      length: createRandom(origin)(56, 78),
-      profile: "0,0.1 0.14,0.08 0.3,0.036 0.6,0.02 1,0.004",
-      ramp: WHITE_RAMP,
-      secondaryRamp: STEM_RAMP,
-      secondaryWeights: [1, 0.2, 0, 0],
-      toneOffset: -0.15,
-      shadowStrength: 0.3,
-      outline: FINE_OUTLINE,
-    });
+  const segment = { origin: new Vector3(986, 410, 0), axis: createDirection(8, 0.85), length: 370, radius: 54 };
+  const { surface } = addStemSegment(scene, { ...segment, crossSection: "square", toneOffset: -0.06 });
+  addHairs(scene, { surface }, { count: 500, length: 8 });
+  for (const v of [0.25, 0.4, 0.62, 0.75]) {
+    addHairRow(scene, createTubeRow(surface, v, 0.02, 0.9), { count: 8, length: 58, curvature: 0, radius: 2.4 });
   }
 }
 
 function composeScene(scene: Scene): void {
   const stem = addShoot(
     scene,
-    "432,1142 412,930 418,706 438,490 464,322 490,206 504,142",
-    [11, 9.5, 7, 3],
+    "432,1136 412,930 418,706 438,490 464,322 490,206 504,142",
+    [17, 14, 10, 4],
     LEAF,
     FLOWERING_LEAVES,
   );
   [1.1, 1, 0.72].forEach((scale, index) => addTassels(scene, stem.getNode(index + 2), scale));
   addShoot(
     scene,
-    "930,1144,100 944,934,100 954,812,100 963,726,100 967,678,100",
-    [8, 6.5, 3],
+    "930,1140,100 944,934,100 954,812,100 963,726,100 967,678,100",
+    [13, 10, 4],
     { ...LEAF, ...YOUNG_LEAF, aspectRatio: 0.68 },
     YOUNG_LEAVES,
   );

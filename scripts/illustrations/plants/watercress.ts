@@ -11,15 +11,7 @@ import { type FlowerStyle, addFlower } from "../organs/flower";
 import { addBerry, addOvoid } from "../organs/fruit";
 import { addRaceme } from "../organs/inflorescence";
 import { addLeaf } from "../organs/leaf";
-import {
-  BRIGHT_LEAF_RAMP,
-  BROWN_RAMP,
-  FINE_OUTLINE,
-  GREEN_OUTLINE,
-  UNDERSIDE_RAMP,
-  WHITE_RAMP,
-  YELLOW_RAMP,
-} from "../organs/palette";
+import * as palette from "../organs/palette";
 import { addRoots } from "../organs/roots";
 import { type Stem, type StemStyle, addStem } from "../organs/stem";
 import { createRamp } from "../rendering/color";
@@ -27,7 +19,7 @@ import type { PlantIllustration, Scene } from "../rendering/scene";
 
 const STEM: StemStyle = {
   ramp: createRamp("#eef2c4 #c4d88a #92b45c #5e8440 #34502a"),
-  outline: GREEN_OUTLINE,
+  outline: palette.GREEN_OUTLINE,
   hatchOpacity: 0.3,
 };
 const LEAFLET: BladeStyle = {
@@ -40,7 +32,7 @@ const LEAFLET: BladeStyle = {
   veinStrokeOpacity: 0.3,
   cellSize: undefined,
   ramp: createRamp("#deecb4 #90bc64 #528e42 #2e6434 #173a22"),
-  secondaryRamp: BRIGHT_LEAF_RAMP,
+  secondaryRamp: palette.BRIGHT_LEAF_RAMP,
   fold: 0.2,
   undulation: 0.16,
   relief: 0.35,
@@ -55,7 +47,7 @@ const TERMINAL_LEAFLET: BladeStyle = {
 const FLOWER: FlowerStyle = {
   petal: { ...WHITE_PETAL, aspectRatio: 0.8 },
   petalCount: 4,
-  stamens: { count: 6, lengthRatio: 0.3, antherRatio: 0.05, antherRamp: YELLOW_RAMP },
+  stamens: { count: 6, lengthRatio: 0.3, antherRatio: 0.05, antherRamp: palette.YELLOW_RAMP },
 };
 /** Offsets of the open flowers from the shoot tip. */
 const FLOWER_OFFSETS = "-62,-8,20 -40,-52,10 -16,0,50 34,-12,45 70,-26,10 42,-62,5";
@@ -88,7 +80,7 @@ function addPod(scene: Scene, { origin, axis }: Attachment, length: number): voi
     movePoint(origin, axis, length / 2),
     offsetPoint(movePoint(origin, axis, length * 0.92), 0, -length * 0.22),
   ];
-  addStem(scene, { ...STEM, path, radii: [2, 4.8, 5, 5, 4.4, 1.2], outline: FINE_OUTLINE, roughness: 0.1 });
+  addStem(scene, { ...STEM, path, radii: [2, 4.8, 5, 5, 4.4, 1.2], outline: palette.FINE_OUTLINE, roughness: 0.1 });
 }
 
 function addInflorescence(scene: Scene, shoot: Stem, podCount: number): void {
@@ -109,7 +101,7 @@ function addInflorescence(scene: Scene, shoot: Stem, podCount: number): void {
   for (const offset of parsePath(FLOWER_OFFSETS))
     addFlower(scene, { ...FLOWER, ...tiltTowardsViewer(addPedicel(offset), 1.8), radius: 32 });
   for (const offset of parsePath(BUD_OFFSETS))
-    addBerry(scene, { ...addPedicel(offset), radius: 5.5, elongation: 1.5, outline: FINE_OUTLINE });
+    addBerry(scene, { ...addPedicel(offset), radius: 5.5, elongation: 1.5, outline: palette.FINE_OUTLINE });
 }
 
 /** Adds an opened pod with its two rows of seeds. */
@@ -119,7 +111,7 @@ function addPodDetail(scene: Scene, midrib: string): void {
     midrib,
     profile: PROFILES.linear,
     aspectRatio: 0.19,
-    ramp: UNDERSIDE_RAMP,
+    ramp: palette.UNDERSIDE_RAMP,
     fold: 0,
     arch: 0,
     marginColor: "#5e8440",
@@ -130,7 +122,7 @@ function addPodDetail(scene: Scene, midrib: string): void {
   for (let index = 0; index < 22; index++) {
     const t = 0.1 + index * 0.037;
     const center = transformPoint(valve.getPoint(t), valve.getFrame(t), 0, index % 2 ? 7 : -7, 3);
-    addOvoid(scene, { center, radius: 5.2, ramp: BROWN_RAMP, outline: FINE_OUTLINE });
+    addOvoid(scene, { center, radius: 5.2, ramp: palette.BROWN_RAMP, outline: palette.FINE_OUTLINE });
   }
 }
 
@@ -160,7 +152,7 @@ function composeScene(scene: Scene): void {
       length: 88,
       spread: 12,
       radius: 2.2,
-      ramp: WHITE_RAMP,
+      ramp: palette.WHITE_RAMP,
     });
   addFlower(scene, {
     ...FLOWER,

@@ -1,4 +1,4 @@
-import { Vector3 } from "three";
+import type { Vector3 } from "three";
 import { parsePath } from "../geometry/curve";
 import { createDirection } from "../geometry/frame";
 import { addStalk, getTipAttachment, tiltTowardsViewer } from "../organs/attachment";
@@ -7,14 +7,14 @@ import { BASE_LEAF, DRY_SEPAL, WHITE_PETAL } from "../organs/blade/presets";
 import { PROFILES } from "../organs/blade/profiles";
 import { type FlowerStyle, addFlower } from "../organs/flower";
 import { addLeaf, addStalkedLeaf } from "../organs/leaf";
-import { BRIGHT_LEAF_RAMP, FINE_OUTLINE, GREEN_OUTLINE, IVORY_RAMP, STEM_RAMP, WHITE_RAMP } from "../organs/palette";
+import * as palette from "../organs/palette";
 import { type RevolvedStyle, addRevolvedSurface } from "../organs/revolvedSurface";
 import { addRoots } from "../organs/roots";
 import { addStem } from "../organs/stem";
 import { createRamp } from "../rendering/color";
 import type { PlantIllustration, Scene } from "../rendering/scene";
 
-const STALK = { secondaryRamp: IVORY_RAMP, secondaryWeights: [1, 0.3, 0, 0], outline: GREEN_OUTLINE };
+const STALK = { secondaryRamp: palette.IVORY_RAMP, secondaryWeights: [1, 0.3, 0, 0], outline: palette.GREEN_OUTLINE };
 const LEAF: BladeStyle = {
   ...BASE_LEAF,
   profile: PROFILES.attenuate,
@@ -24,7 +24,7 @@ const LEAF: BladeStyle = {
   midribWidth: 8,
   veinOpacity: 0.4,
   veinStrokeOpacity: 0.48,
-  ramp: BRIGHT_LEAF_RAMP,
+  ramp: palette.BRIGHT_LEAF_RAMP,
   secondaryRamp: createRamp("#ebf0d8 #a8c490 #68965e #396a44 #1b3a29"),
   relief: 0.09,
   gloss: 0.08,
@@ -45,12 +45,12 @@ const LEAVES = [
     roll: [-6, -14, -10, -4, 10],
   },
   {
-    petiolePath: "634,990,-22 644,930,-24 668,810,-40",
+    petiolePath: "632,990,-22 635,930,-21 662,810,-40",
     midrib: "692,710,-50 745,500,-60 830,320,-60 930,205,-56 1040,160,-50",
     roll: [-12, -6, 0, 18, 48],
   },
   {
-    petiolePath: "634,990,-18 647,930,-16 678,868",
+    petiolePath: "636,990,-20 646,930,-18 678,868",
     midrib: "730,800,20 870,690,60 1030,680,60 1150,770,30",
     roll: [0, 12, 30, 70],
   },
@@ -58,23 +58,23 @@ const LEAVES = [
 const FLOWER: FlowerStyle = {
   petalCount: 6,
   petal: { ...WHITE_PETAL, profile: "0,0.3 0.2,0.78 0.45,1 0.76,0.6 1,0", aspectRatio: 0.41, veinCount: 0, fold: 0.2 },
-  stamens: { count: 6, lengthRatio: 0.52, antherRatio: 0.036, antherRamp: IVORY_RAMP },
+  stamens: { count: 6, lengthRatio: 0.52, antherRatio: 0.036, antherRamp: palette.IVORY_RAMP },
   styleCount: 1,
 };
 const BUD: RevolvedStyle = {
   profile: "0,0.03 0.18,0.14 0.38,0.17 0.7,0.08 1,0",
-  ramp: WHITE_RAMP,
-  secondaryRamp: STEM_RAMP,
+  ramp: palette.WHITE_RAMP,
+  secondaryRamp: palette.STEM_RAMP,
   secondaryWeights: [0.95, 0.35, 0.2, 0.6],
   ribs: { count: 5, depth: 0.04 },
-  outline: FINE_OUTLINE,
+  outline: palette.FINE_OUTLINE,
   hatchOpacity: 0.25,
   toneOffset: -0.12,
 };
 const BULB: RevolvedStyle = {
   ...BUD,
   profile: "0,0.05 0.14,0.12 0.34,0.135 0.7,0.095 1,0.075",
-  ramp: IVORY_RAMP,
+  ramp: palette.IVORY_RAMP,
   secondaryWeights: [0, 0, 0, 0.3],
   mouthSlant: 0.1,
 };
@@ -82,7 +82,7 @@ const FLOWER_OFFSETS =
   "-165,-14,10 -160,-98,-30 -104,-160,-10 -30,-196,-30 54,-188 128,-146,-30 168,-72,10 156,8,-20 -92,-80,100 -18,-124,90 72,-100,120 76,-22,130 -76,-4,140 20,-150,-70";
 
 function addFlowerHead(scene: Scene, origin: Vector3): void {
-  const bract = { ...DRY_SEPAL, ramp: IVORY_RAMP, veinCount: 3 };
+  const bract = { ...DRY_SEPAL, ramp: palette.IVORY_RAMP, veinCount: 3 };
   for (const degrees of [145, 205])
     addLeaf(scene, { blade: bract, origin, axis: createDirection(degrees, 0.3), length: 88 });
   for (const offset of parsePath(FLOWER_OFFSETS)) {
@@ -101,7 +101,10 @@ function composeScene(scene: Scene): void {
 
   const scape = { ...STALK, radii: [6.4, 5.8, 4.6], ridgeCount: 3 };
   addFlowerHead(scene, addStem(scene, { ...scape, path: "570,990,22 574,930,24 584,620,80 566,292,170" }).getPoint(1));
-  const budScape = addStem(scene, { ...scape, path: "633,990,-24 645,930,-26 750,720,10 900,570,30 1000,505,30" });
+  const budScape = addStem(scene, {
+    ...scape,
+    path: "634,990,-16 640,930,-15 664,850,-22 750,720,-10 900,570,30 1000,505,30",
+  });
   addRevolvedSurface(scene, { ...BUD, ...getTipAttachment(budScape), length: 140 });
 
   const detailStalk = addStem(scene, { path: "900,1146,-20 912,1076,-20 940,1000,-8", radii: [3.6, 3.6, 4.6] });

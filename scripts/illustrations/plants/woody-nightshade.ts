@@ -70,7 +70,7 @@ const BERRY_BRANCHES = [
   { path: "590,524,50 556,526,40", tips: "492,556,30 546,566,10", ramp: palette.BRIGHT_LEAF_RAMP },
 ];
 const FLOWER_BRANCHES = [
-  { path: "900,350,50 880,380,60", tips: "796,416,90 900,490,110" },
+  { path: "900,350,50 880,380,60", tips: "786,410,90 900,500,110" },
   { path: "980,360,50 1010,420,60", tips: "1080,410,70 1076,560,80 966,640,90" },
 ];
 const SECTION: BerrySectionOptions = {
@@ -124,7 +124,7 @@ function addFruit(scene: Scene, tip: Attachment, ramp: ColorRamp): void {
 }
 
 function addReflexedFlower(scene: Scene, tip: Attachment): void {
-  const { origin, axis } = tiltTowardsViewer(tip, 0.9);
+  const { origin, axis } = tiltTowardsViewer(tip, 1.6);
   const ring = { origin, axis, count: 5, baseRadius: 6 };
   const spot = {
     ...GREEN_SEPAL,
@@ -132,7 +132,7 @@ function addReflexedFlower(scene: Scene, tip: Attachment): void {
     aspectRatio: 0.8,
     outline: { color: "#f4f6e0", width: 1 },
   };
-  addWhorl(scene, { ...ring, blade: PETAL, length: 80, elevations: [-6, -44] });
+  addWhorl(scene, { ...ring, blade: PETAL, length: 72, elevations: [-2, -30], phase: 0.5, jitter: 4 });
   addWhorl(scene, {
     ...ring,
     origin: movePoint(origin, axis, 6),

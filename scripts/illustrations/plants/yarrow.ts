@@ -5,15 +5,15 @@ import { interpolateValues } from "../geometry/interpolation";
 import { createRandom } from "../geometry/random";
 import { getTipAttachment, tiltTowardsViewer } from "../organs/attachment";
 import type { BladeStyle } from "../organs/blade/bladeStyle";
-import { BASE_LEAF, GREEN_SEPAL, WHITE_PETAL } from "../organs/blade/presets";
-import { PROFILES } from "../organs/blade/profiles";
+import { BASE_LEAF, WHITE_PETAL } from "../organs/blade/presets";
 import { addCyme } from "../organs/cyme";
 import { addFloret, addFlower, addWhorl } from "../organs/flower";
 import { addOvoid } from "../organs/fruit";
 import { addHairs } from "../organs/hairs";
 import { addUmbel } from "../organs/inflorescence";
 import { addLeaf } from "../organs/leaf";
-import { BRIGHT_LEAF_RAMP, BROWN_RAMP, FINE_OUTLINE, GREEN_OUTLINE, YELLOW_RAMP } from "../organs/palette";
+import * as palette from "../organs/palette";
+import { addRevolvedSurface } from "../organs/revolvedSurface";
 import { addRoots } from "../organs/roots";
 import { arrangeAlongStem } from "../organs/shoot";
 import { type Stem, type StemStyle, addStem } from "../organs/stem";
@@ -22,7 +22,7 @@ import type { PlantIllustration, Scene } from "../rendering/scene";
 
 const STEM: StemStyle = {
   ramp: createRamp("#eef0d4 #c4d09c #94aa74 #627a50 #3a4c32"),
-  outline: { ...GREEN_OUTLINE, width: 1 },
+  outline: { ...palette.GREEN_OUTLINE, width: 1 },
 };
 const SEGMENT: BladeStyle = {
   ...BASE_LEAF,
@@ -37,7 +37,7 @@ const SEGMENT: BladeStyle = {
   veinStrokeOpacity: 0,
   hatchOpacity: 0,
   cellSize: undefined,
-  ramp: BRIGHT_LEAF_RAMP,
+  ramp: palette.BRIGHT_LEAF_RAMP,
   outline: { color: "#22381e", width: 0.4, opacity: 0.8 },
   relief: 0,
   shadowStrength: 0.5,
@@ -48,6 +48,18 @@ const RAY: BladeStyle = {
   aspectRatio: 1.05,
 };
 const DISC_RAMP = createRamp("#fffce4 #f6ebb4 #dfcc84 #b09c58 #74643a");
+const BRACT_TIER = {
+  secondaryRamp: palette.BROWN_RAMP,
+  secondaryWeights: [0, 0, 0, 0.1, 0.7],
+  hatchOpacity: 0.2,
+  roughness: 0,
+};
+/** From the innermost tier outwards; each is wider than the last, so that they do not intersect. */
+const BRACT_PROFILES = [
+  "0,0.04 0.25,0.22 0.6,0.28 1.1,0.27",
+  "-0.02,0.05 0.22,0.25 0.5,0.31 0.74,0.32",
+  "-0.04,0.06 0.06,0.19 0.22,0.29 0.42,0.34",
+];
 const PINNA_SPACING = 17;
 const PINNA_SCALES = [0.4, 0.8, 1, 0.9, 0.35];
 /** Stem fraction, remaining path and half-width of each stem leaf. */
@@ -71,15 +83,16 @@ const BRANCHES: [number, Vector3, number][] = [
 ];
 
 function addWoollyStem(scene: Scene, path: PathInput, radii: number[]): Stem {
-  const stem = addStem(scene, { ...STEM, path, radii, grooveCount: Math.round(radii[0]) });
-  addHairs(scene, stem, { count: Math.round(stem.length * 0.8), length: 6, slant: 0.5, opacity: 0.45 });
-  addHairs(scene, stem, {
-    count: Math.round(stem.length * radii[0] * 0.2),
-    length: 7,
-    slant: 0.6,
-    color: "#ffffff",
-    opacity: 0.85,
+  const stem = addStem(scene, {
+    ...STEM,
+    path,
+    radii,
+    toneOffset: 0.14,
+    outline: { ...palette.FINE_OUTLINE, opacity: 0.5 },
   });
+  const wool = { count: stem.length * radii[0] * 0.17, length: 4 + radii[0] * 0.8, slant: 0.7, curl: 0.28 };
+  addHairs(scene, stem, { ...wool, color: "#5e6a52", width: 2.3, opacity: 0.5 });
+  addHairs(scene, stem, { ...wool, color: "#ffffff", width: 1.4, opacity: 0.95 });
   return stem;
 }
 
@@ -120,7 +133,7 @@ function addCorymbBranch(scene: Scene, start: Vector3, center: Vector3, radius: 
       center: offsetPoint(tip.origin, 0, 11, -10),
       radius: 6.5,
       elongation: 1.8,
-      outline: FINE_OUTLINE,
+      outline: palette.FINE_OUTLINE,
     });
     const petal = { ...RAY, veinCount: 1, outline: { ...RAY.outline, width: 0.65 } };
     addFlower(scene, {
@@ -137,39 +150,15 @@ function addCorymbBranch(scene: Scene, start: Vector3, center: Vector3, radius: 
 
 function addHeadDetail(scene: Scene, origin: Vector3): void {
   const axis = createDirection(8, 1.1);
-  const base = offsetPoint(origin, -14, 125, -90);
-  const bract = {
-    ...GREEN_SEPAL,
-    profile: PROFILES.elliptic,
-    aspectRatio: 0.4,
-    marginColor: "#7a5430",
-    marginOpacity: 0.9,
-  };
-  addWoollyStem(scene, [offsetPoint(base, -6, 30), base], [5, 6]);
-  [100, 70, 42].forEach((length, index) => {
-    addWhorl(scene, {
-      origin: base,
-      axis: createDirection(7),
-      blade: bract,
-      count: 6,
-      length,
-      baseRadius: 3 + index * 2,
-      phase: index / 2,
-      elevations: [66 - index * 12, 88 - index * 6],
-      jitter: 2,
-    });
+  const involucre = { origin: offsetPoint(origin, -14, 125, -90), axis: createDirection(7), length: 100 };
+  addWoollyStem(scene, [offsetPoint(involucre.origin, -6, 30), involucre.origin], [5, 6]);
+  BRACT_PROFILES.forEach((profile, index) => {
+    addRevolvedSurface(scene, { ...BRACT_TIER, ...involucre, profile, lobes: { count: 9 - index, depth: 0.45 } });
   });
   addWhorl(scene, { origin, axis, blade: RAY, count: 5, length: 68, baseRadius: 22, elevations: [8, -6], phase: 0.02 });
-  for (const tip of addUmbel(scene, {
-    origin: movePoint(origin, axis, -8),
-    axis,
-    rayCount: 14,
-    rayLength: 30,
-    rayRadius: 4,
-    spread: 58,
-    stalk: { ramp: DISC_RAMP },
-  })) {
-    addFloret(scene, { ...tiltTowardsViewer(tip, 0.6), radius: 10, ramp: DISC_RAMP, centerRamp: YELLOW_RAMP });
+  const disc = { rayCount: 14, rayLength: 30, rayRadius: 4, spread: 58, stalk: { ramp: DISC_RAMP } };
+  for (const tip of addUmbel(scene, { ...disc, origin: movePoint(origin, axis, -8), axis })) {
+    addFloret(scene, { ...tiltTowardsViewer(tip, 0.6), radius: 10, ramp: DISC_RAMP, centerRamp: palette.YELLOW_RAMP });
   }
 }
 
@@ -180,11 +169,18 @@ function composeScene(scene: Scene): void {
   const rhizome = addStem(scene, {
     path: [stem.getPoint(0.01), "535,1096 450,1104 350,1092"],
     radii: [11, 8, 4],
-    ramp: BROWN_RAMP,
+    ramp: palette.BROWN_RAMP,
     hasRoundedTip: true,
   });
   for (const t of [0.15, 0.45, 0.8])
-    addRoots(scene, { origin: rhizome.getPoint(t), count: 5, length: 43, spread: 10, radius: 2, ramp: BROWN_RAMP });
+    addRoots(scene, {
+      origin: rhizome.getPoint(t),
+      count: 5,
+      length: 43,
+      spread: 10,
+      radius: 2,
+      ramp: palette.BROWN_RAMP,
+    });
   addHeadDetail(scene, new Vector3(1030, 995, 90));
 }
 

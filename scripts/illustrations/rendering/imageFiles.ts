@@ -2,7 +2,7 @@ import { mkdir, writeFile } from "node:fs/promises";
 import path from "node:path";
 import sharp, { type Sharp } from "sharp";
 import type { FrameBuffer } from "./rasterizer";
-import { CANVAS_SIZE, type CropRegion } from "./scene";
+import { type CropRegion, CANVAS_SIZE } from "./scene";
 
 const PROJECT_DIRECTORY = path.resolve(import.meta.dirname, "../../..");
 const THUMBNAIL_SIZE = 320;

@@ -3,13 +3,13 @@ import { createRandom } from "../geometry/random";
 import type { Surface } from "./scene";
 
 /** Vertex attributes of a tessellated surface, in rows of `surface.uCount + 1`. */
-export interface SurfaceMesh {
+export type SurfaceMesh = {
   surface: Surface;
   points: Vector3[];
   tangentsU: Vector3[];
   tangentsV: Vector3[];
   noiseOffset: number;
-}
+};
 
 const MAXIMUM_NOISE_OFFSET = 20000;
 const scratchVector = new Vector3();

@@ -5,7 +5,7 @@ export const NO_MESH = -1;
 const EDGE_TOLERANCE = 1e-6;
 
 /** Deferred-shading buffers with `scale` samples per canvas unit along each axis. */
-export interface FrameBuffer {
+export type FrameBuffer = {
   scale: number;
   size: number;
   depth: Float32Array;
@@ -15,7 +15,7 @@ export interface FrameBuffer {
   tone: Float32Array;
   /** Straight (not premultiplied) alpha. */
   rgba: Uint8ClampedArray;
-}
+};
 
 export function createFrameBuffer(scale: number): FrameBuffer {
   const size = CANVAS_SIZE * scale;

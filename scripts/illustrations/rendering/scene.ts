@@ -3,7 +3,7 @@ import type { Color, Vector3 } from "three";
 /** Width and height of the canvas. x points right, y down and z at the viewer; 1 unit is 1 output pixel. */
 export const CANVAS_SIZE = 1200;
 
-export interface Fragment {
+export type Fragment = {
   u: number;
   v: number;
   x: number;
@@ -16,22 +16,22 @@ export interface Fragment {
   /** Cast shadow in [0, 1]. */
   shadow: number;
   noiseOffset: number;
-}
+};
 
-export interface ShadedFragment {
+export type ShadedFragment = {
   color: Color;
   /** Sets the width of hatch strokes at this pixel. */
   tone: number;
-}
+};
 
-export interface StrokeStyle {
+export type StrokeStyle = {
   color: string;
   width: number;
   opacity?: number;
-}
+};
 
 /** Parametric surface over (u, v) in [0, 1], tessellated into `uCount` by `vCount` quads. */
-export interface Surface {
+export type Surface = {
   uCount: number;
   vCount: number;
   getPoint(u: number, v: number): Vector3;
@@ -41,9 +41,9 @@ export interface Surface {
   outline?: StrokeStyle;
   shadowStrength?: number;
   mottleStrength?: number;
-}
+};
 
-export interface Stroke extends StrokeStyle {
+export type Stroke = StrokeStyle & {
   points: Vector3[];
   /** An outline thickens on the shadow side, a line tapers, and a hatch widens with the tone below it. */
   kind: "outline" | "line" | "hatch";
@@ -51,24 +51,24 @@ export interface Stroke extends StrokeStyle {
   surface?: Surface;
   /** A hatch has zero width where the tone is below this value. */
   minimumTone?: number;
-}
+};
 
-export interface Scene {
+export type Scene = {
   surfaces: Surface[];
   strokes: Stroke[];
-}
+};
 
-export interface CropRegion {
+export type CropRegion = {
   left: number;
   top: number;
   size: number;
-}
+};
 
 /** The default export of each file in plants/. */
-export interface PlantIllustration {
+export type PlantIllustration = {
   thumbnailRegion: CropRegion;
   composeScene(scene: Scene): void;
-}
+};
 
 export function addSurface(scene: Scene, surface: Surface): Surface {
   scene.surfaces.push(surface);

@@ -30,10 +30,10 @@ const EDGE_TAPS = Array.from({ length: 12 }, (_, index) => ({
 }));
 
 /** Buffer index offsets of the shadow and edge taps. */
-export interface TapOffsets {
+export type TapOffsets = {
   shadow: Int32Array;
   edge: Int32Array;
-}
+};
 
 export function createTapOffsets({ scale, size }: FrameBuffer): TapOffsets {
   const getOffset = ({ x, y }: { x: number; y: number }): number =>

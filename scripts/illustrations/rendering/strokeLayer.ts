@@ -9,10 +9,10 @@ import { type StrokeVertex, createStrokeVertices } from "./strokeVertices";
 const DEFAULT_OPACITY = 0.9;
 
 /** Coverage of one stroke, accumulated before blending so that overlapping segments do not darken. */
-interface CoverageMask {
+type CoverageMask = {
   values: Float32Array;
   coveredSamples: number[];
-}
+};
 
 function rasterizeSegment(mask: CoverageMask, size: number, start: StrokeVertex, end: StrokeVertex): void {
   const width = (start.width + end.width) / 2;

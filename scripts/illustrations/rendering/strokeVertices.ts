@@ -6,11 +6,11 @@ import type { FrameBuffer } from "./rasterizer";
 import type { Stroke } from "./scene";
 
 /** Position and width in buffer samples. */
-export interface StrokeVertex {
+export type StrokeVertex = {
   x: number;
   y: number;
   width: number;
-}
+};
 
 const VERTEX_SPACING = 1.1;
 const MINIMUM_WIDTH = 0.1;

@@ -10,7 +10,7 @@ import type { BladeStyle } from "./bladeStyle";
 import { type FlatBlade, type TaperedLine, createFlatBlade, getLineRadius } from "./flatBlade";
 import { type Venation, createVenation } from "./venation";
 
-export interface BladeOptions extends BladeStyle {
+export type BladeOptions = BladeStyle & {
   midrib: PathInput;
   /** Direction of the upper face; defaults to the viewer. */
   normal?: Vector3;
@@ -18,12 +18,14 @@ export interface BladeOptions extends BladeStyle {
   depthOffset?: number;
   /** Degrees about the midrib, from base to tip; the underside shows beyond 90. */
   roll?: number[];
-}
+};
 
 /** The midrib curve and the surface around it. */
-export interface Blade extends Curve {
+export type Blade = Curve & {
   surface: Surface;
-}
+  /** The edge of the blade: out from the base along one side, and back along the other. */
+  getMarginPoint(t: number): Vector3;
+};
 
 const MESH_SPACING = 3.5;
 const HATCH_WIDTH = 0.66;
@@ -89,5 +91,9 @@ export function addBlade(scene: Scene, options: BladeOptions): Blade {
     const points = stroke.points.map(({ x, y }) => mapToSurface(blade, midrib, roll, x, y));
     scene.strokes.push({ ...stroke, surface, points });
   }
-  return { ...midrib, surface };
+  const getMarginPoint = (t: number): Vector3 => {
+    const { x, y } = blade.outline[Math.round(t * (blade.outline.length - 1))];
+    return mapToSurface(blade, midrib, roll, x, y);
+  };
+  return { ...midrib, surface, getMarginPoint };
 }

@@ -8,28 +8,29 @@ import { computeShade, quantizeTone } from "../../rendering/lighting";
 import type { Fragment, ShadedFragment } from "../../rendering/scene";
 import { type FlatBlade, type TaperedLine, createDistanceField } from "./flatBlade";
 
-export interface BladeMaterial {
+export type BladeMaterial = {
   blade: FlatBlade;
   veinDistance: ScalarField;
   veinColor: Color;
   marginColor?: Color;
   spots: { x: number; y: number; radius: number; color: Color }[];
-}
+};
 
 /** Texture values at one point of the flat blade. */
-interface Texel {
+type Texel = {
   x: number;
   y: number;
   veinDistance: number;
   cellDistance: number;
   cellVeinWeight: number;
-}
+};
 
 const DEFAULT_VEIN_COLOR = "#d3d996";
 const DEFAULT_VEIN_OPACITY = 0.8;
 const DEFAULT_MARGIN_OPACITY = 0.5;
 const DEFAULT_RELIEF = 0.55;
 const DEFAULT_CELL_RELIEF = 0.055;
+const DEFAULT_CELL_VEIN_WIDTH = 1.4;
 const VEIN_GRADIENT_STEP = 1.5;
 const CELL_GRADIENT_STEP = 0.7;
 
@@ -62,9 +63,9 @@ function sampleCellDistance({ style, noiseOffset }: FlatBlade, x: number, y: num
 function sampleTexel({ blade, veinDistance }: BladeMaterial, { u, v }: Fragment): Texel {
   const x = MathUtils.lerp(blade.bounds.min.x, blade.bounds.max.x, u);
   const y = MathUtils.lerp(blade.bounds.min.y, blade.bounds.max.y, v);
-  const { cellSize } = blade.style;
+  const { cellSize, cellVeinWidth = DEFAULT_CELL_VEIN_WIDTH } = blade.style;
   const cellDistance = sampleCellDistance(blade, x, y);
-  const cellVeinWeight = cellSize ? computeSmoothstep(1.4, 0.1, cellDistance * cellSize) : 0;
+  const cellVeinWeight = cellSize ? computeSmoothstep(cellVeinWidth, 0.1, cellDistance * cellSize) : 0;
   return { x, y, veinDistance: veinDistance.getValue(x, y), cellDistance, cellVeinWeight };
 }
 

@@ -1,7 +1,7 @@
 import type { ColorRamp } from "../../rendering/color";
 import type { StrokeStyle } from "../../rendering/scene";
 
-export interface MarginStyle {
+export type MarginStyle = {
   /** Teeth that point at the nearest tip, symmetrical teeth, or rounded teeth. */
   type: "serrate" | "dentate" | "crenate";
   /** Teeth on each half of the blade. */
@@ -9,10 +9,10 @@ export interface MarginStyle {
   /** Fraction of the midrib length. */
   depth: number;
   irregularity?: number;
-}
+};
 
 /** Style of any flat organ: leaf, leaflet, petal, sepal, bract or needle. */
-export interface BladeStyle {
+export type BladeStyle = {
   /**
    * Half outline from base to tip as "x,y" points. x is a fraction of the midrib, and negative values form basal
    * lobes. The suffix "!" makes a sharp corner; the suffix "*" marks a lobe tip, which receives a main vein.
@@ -22,8 +22,11 @@ export interface BladeStyle {
   aspectRatio?: number;
   /** Omitted for an entire margin. */
   margin?: MarginStyle;
-  /** "net" is pinnate with loops inside the margin; "palmate" needs lobe tips; "radial" suits petals. */
-  venation: "pinnate" | "net" | "palmate" | "parallel" | "radial";
+  /**
+   * "net" is pinnate with loops between the side veins, and "bordered" is pinnate with one continuous vein inside the
+   * whole margin. "palmate" needs lobe tips, and "radial" suits petals.
+   */
+  venation: "pinnate" | "net" | "bordered" | "palmate" | "parallel" | "radial";
   /** Secondary veins on each side of the midrib. */
   veinCount: number;
   /** Degrees between the midrib and the main vein of each pinnate lobe. */
@@ -38,6 +41,8 @@ export interface BladeStyle {
   cellSize?: number;
   cellRelief?: number;
   cellVeinOpacity?: number;
+  /** Width in pixels of the tertiary veins. */
+  cellVeinWidth?: number;
   ramp: ColorRamp;
   /** Blended into `ramp` by noise. */
   secondaryRamp?: ColorRamp;
@@ -60,4 +65,4 @@ export interface BladeStyle {
   toneOffset?: number;
   hatchOpacity?: number;
   shadowStrength?: number;
-}
+};

@@ -5,7 +5,7 @@ import type { BladeStyle } from "./bladeStyle";
 import { type HalfOutline, createHalfOutline } from "./outline";
 
 /** A blade before it is bent along its midrib: x runs along the midrib and y across it, in pixels. */
-export interface FlatBlade {
+export type FlatBlade = {
   style: BladeStyle;
   length: number;
   halfWidth: number;
@@ -17,19 +17,21 @@ export interface FlatBlade {
   /** Distance fields saturate at this value. */
   distanceRange: number;
   noiseOffset: number;
-}
+};
 
-export interface TaperedLine {
+export type TaperedLine = {
   points: Vector3[];
   width: number;
-}
+  /** Fraction of `width` that is lost by the last point. */
+  taper?: number;
+};
 
 const BOUNDS_PADDING = 2;
 const MAXIMUM_DISTANCE_RANGE = 26;
-const LINE_TAPER = 0.8;
+const DEFAULT_TAPER = 0.8;
 
-export function getLineRadius({ points, width }: TaperedLine, index: number): number {
-  return (width / 2) * (1 - (LINE_TAPER * index) / points.length);
+export function getLineRadius({ points, width, taper = DEFAULT_TAPER }: TaperedLine, index: number): number {
+  return (width / 2) * (1 - (taper * index) / points.length);
 }
 
 export function createDistanceField(bounds: Box3, lines: TaperedLine[], range: number): ScalarField {

@@ -7,25 +7,25 @@ import { type RandomSampler, sampleNoiseOffset } from "../../geometry/random";
 import type { BladeStyle, MarginStyle } from "./bladeStyle";
 
 /** One side of the flat blade; x runs along the midrib and `sign` is the sign of y. */
-export interface HalfOutline {
+export type HalfOutline = {
   sign: number;
   toothed: Vector3[];
   smooth: Vector3[];
   lobeTips: Vector3[];
-}
+};
 
-interface ProfilePoint {
+type ProfilePoint = {
   point: Vector3;
   isCorner: boolean;
   isLobeTip: boolean;
-}
+};
 
-interface OutlineSample {
+type OutlineSample = {
   point: Vector3;
   frame: Frame;
   distance: number;
   cornerDistance: number;
-}
+};
 
 const SAMPLES_PER_UNIT = 1.4;
 const SMOOTH_SEGMENT_COUNT = 50;

@@ -12,10 +12,10 @@ export const PROFILES = {
   linear: "0,0.4 0.1,0.92 0.45,1 0.85,0.85 1,0",
   cordate: "0,0 -0.09,0.2 -0.11,0.52 0.04,0.9 0.28,1 0.58,0.7 0.84,0.22 1,0",
   obcordate: "0,0.04 0.3,0.42 0.66,0.92 0.96,0.96 1.13,0.58 1.1,0.22 1,0",
-  sagittate: "0,0 -0.06,0.15 -0.22,0.36 -0.375,0.76* -0.372,0.83 -0.2,1.02 0.04,0.98 0.3,0.92 0.6,0.67 0.86,0.25 1,0",
+  sagittate: "0,0 -0.1,0.12 -0.27,0.28 -0.38,0.56 -0.36,0.8* -0.2,1 0.04,0.98 0.3,0.92 0.6,0.67 0.86,0.25 1,0",
 };
 
-export interface PalmateProfileOptions {
+export type PalmateProfileOptions = {
   /** Odd number of lobes. */
   lobeCount: number;
   /** Degrees between the midrib and the outermost lobe, up to about 140. */
@@ -25,9 +25,9 @@ export interface PalmateProfileOptions {
   /** Length of the outermost lobe as a fraction of the midrib. */
   outerLobeScale?: number;
   isPointed?: boolean;
-}
+};
 
-export interface PinnatifidProfileOptions {
+export type PinnatifidProfileOptions = {
   pairCount: number;
   /** Fraction of the half-width that each sinus removes. */
   sinusDepth: number;
@@ -38,7 +38,7 @@ export interface PinnatifidProfileOptions {
   /** Fraction of the midrib that the terminal lobe occupies. */
   terminalLength?: number;
   isRounded?: boolean;
-}
+};
 
 function formatPoint(x: number, y: number, suffix: string = ""): string {
   return `${x.toFixed(4)},${y.toFixed(4)}${suffix}`;

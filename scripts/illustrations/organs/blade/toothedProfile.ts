@@ -3,7 +3,7 @@ import { createCurve, parsePath } from "../../geometry/curve";
 import { transformPoint } from "../../geometry/frame";
 import { sampleRange } from "../../geometry/interpolation";
 
-export interface ToothedProfileOptions {
+export type ToothedProfileOptions = {
   /** Untoothed half outline as "x,y" points in midrib lengths. */
   outline: string;
   toothCount: number;
@@ -13,7 +13,7 @@ export interface ToothedProfileOptions {
   tooth: string;
   /** Number of basal teeth that receive no side vein. */
   veinlessCount?: number;
-}
+};
 
 /** `createCurve` samples in pixels, so the unit outline is enlarged by this factor. */
 const CURVE_SCALE = 600;

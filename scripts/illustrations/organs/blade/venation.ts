@@ -1,5 +1,5 @@
 import { MathUtils, Vector3 } from "three";
-import { type Curve, createCurve } from "../../geometry/curve";
+import { type Curve, createCurve, getPolylineTangent } from "../../geometry/curve";
 import { offsetPoint } from "../../geometry/frame";
 import { interpolateValues, sampleRange } from "../../geometry/interpolation";
 import { sampleNoise } from "../../geometry/noise";
@@ -8,25 +8,25 @@ import { computeSegmentDistance } from "../../geometry/scalarField";
 import type { FlatBlade, TaperedLine } from "./flatBlade";
 import type { HalfOutline } from "./outline";
 
-export interface Venation {
+export type Venation = {
   /** The first vein is the midrib. */
   veins: TaperedLine[];
   hatches: Vector3[][];
-}
+};
 
 /** The midrib or the main vein of a lobe. */
-interface Rib {
+type Rib = {
   curve: Curve;
   controlPoints: Vector3[];
   width: number;
-}
+};
 
-interface RibSide {
+type RibSide = {
   blade: FlatBlade;
   rib: Rib;
   otherRibs: Rib[];
   sign: number;
-}
+};
 
 const MIDRIB_WIDTH_RATIO = 0.017;
 const DEFAULT_LOBE_VEIN_ANGLE = 45;
@@ -35,6 +35,17 @@ const LOBED_BRANCH_ANGLES = [50, 44, 38];
 const TRACE_STEP_RATIO = 0.014;
 const MAXIMUM_TRACE_STEPS = 70;
 const NET_INSET_RATIO = 0.062;
+const BORDER_INSET_RATIO = 0.045;
+const BORDER_SEGMENT_COUNT = 160;
+/** Fractions of the parent vein's width. */
+const VEIN_WIDTH_RATIOS = {
+  palmateRib: 0.85,
+  pinnateRib: 0.6,
+  border: 0.4,
+  secondary: 0.32,
+  loop: 0.18,
+  parallel: 0.08,
+};
 const HATCH_SPACING = 3.3;
 const MINIMUM_HATCHED_LENGTH = 45;
 
@@ -47,7 +58,10 @@ function createLobeRib({ style, length }: FlatBlade, tip: Vector3, midribWidth: 
   const slope = Math.tan(MathUtils.degToRad(style.lobeVeinAngle ?? DEFAULT_LOBE_VEIN_ANGLE));
   const start = new Vector3(isPalmate ? 0 : Math.max(length * 0.02, tip.x - Math.abs(tip.y) / slope), 0, 0);
   const middle = offsetPoint(start.clone().lerp(tip, 0.5), Math.abs(tip.y) * (isPalmate ? 0.02 : 0.07), 0);
-  return createRib([start, middle, start.clone().lerp(tip, 0.97)], midribWidth * (isPalmate ? 0.85 : 0.6));
+  return createRib(
+    [start, middle, start.clone().lerp(tip, 0.97)],
+    midribWidth * (isPalmate ? VEIN_WIDTH_RATIOS.palmateRib : VEIN_WIDTH_RATIOS.pinnateRib),
+  );
 }
 
 function getRibDistance({ controlPoints: [start, middle, end] }: Rib, { x, y }: Vector3): number {
@@ -87,22 +101,47 @@ function createMarginalLoops({ rib, sign }: RibSide, secondaries: TaperedLine[])
       .sub(ends[index])
       .multiplyScalar(0.14 * sign);
     const apex = offsetPoint(end.clone().lerp(ends[index], 0.5), -chord.y, chord.x);
-    return { points: sampleRange(10, createCurve([ends[index], apex, end]).getPoint), width: rib.width * 0.18 };
+    return {
+      points: sampleRange(10, createCurve([ends[index], apex, end]).getPoint),
+      width: rib.width * VEIN_WIDTH_RATIOS.loop,
+    };
   });
 }
 
+/** Distance in pixels from the margin at which the secondary vein at rib fraction `t` ends. */
+function computeVeinInset({ style, length, distanceRange }: FlatBlade, t: number): number {
+  const maximumInset = distanceRange - 1;
+  if (style.venation === "bordered") return Math.min(length * BORDER_INSET_RATIO, maximumInset);
+  return style.venation === "net" ? Math.min(length * NET_INSET_RATIO, maximumInset) * (1 - t / 2) : 0;
+}
+
+/** Offsets the whole of `half` inwards, basal lobe included, and drops the points that cross the midrib. */
+function createBorderVein(blade: FlatBlade, { smooth, sign }: HalfOutline, midribWidth: number): TaperedLine {
+  const distance = sign * computeVeinInset(blade, 0);
+  const insetPoints = smooth.map((point, index) => {
+    const tangent = getPolylineTangent(smooth, index);
+    return offsetPoint(point, tangent.y * distance, -tangent.x * distance);
+  });
+  const curve = createCurve(insetPoints.filter(({ y }) => y * sign > 0));
+  return {
+    points: sampleRange(BORDER_SEGMENT_COUNT, curve.getPoint),
+    width: midribWidth * VEIN_WIDTH_RATIOS.border,
+    taper: 0,
+  };
+}
+
 function createBranchedVenation(side: RibSide, getRandom: RandomSampler): Venation {
-  const { style, length, distanceRange } = side.blade;
-  const isNet = style.venation === "net";
-  const inset = isNet ? Math.min(length * NET_INSET_RATIO, distanceRange - 1) : 0;
+  const { style, length } = side.blade;
   const count = Math.round((style.veinCount * side.rib.curve.length) / length);
+  const width = side.rib.width * VEIN_WIDTH_RATIOS.secondary;
+  const taper = style.venation === "bordered" ? 0 : undefined;
   const secondaries = Array.from({ length: count }, (_, index) => {
-    const t = ((index + getRandom(0.1, 0.55)) / count) ** 1.12 * 0.84 + (isNet ? 0.04 : 0);
-    return { points: traceSecondaryVein(side, t, inset * (1 - t / 2)), width: side.rib.width * 0.32 };
+    const t = ((index + getRandom(0.1, 0.55)) / count) ** 1.12 * 0.84 + (style.venation === "net" ? 0.04 : 0);
+    return { points: traceSecondaryVein(side, t, computeVeinInset(side.blade, t)), width, taper };
   }).filter(({ points }) => points.length > 4);
   const hatchCount = length < MINIMUM_HATCHED_LENGTH ? 0 : Math.ceil(side.rib.curve.length / HATCH_SPACING);
   return {
-    veins: isNet ? [...secondaries, ...createMarginalLoops(side, secondaries)] : secondaries,
+    veins: style.venation === "net" ? [...secondaries, ...createMarginalLoops(side, secondaries)] : secondaries,
     hatches: sampleRange(hatchCount, (t) => traceSecondaryVein(side, t, 0)),
   };
 }
@@ -147,14 +186,17 @@ export function createVenation(blade: FlatBlade, getRandom: RandomSampler): Vena
   const ribs = [createRib(midribPoints, midribWidth), ...lobeRibs];
   const parts =
     style.venation === "parallel" || style.venation === "radial"
-      ? halves.map((half) => createLongitudinalVenation(blade, half, midribWidth * 0.08, getRandom))
+      ? halves.map((half) =>
+          createLongitudinalVenation(blade, half, midribWidth * VEIN_WIDTH_RATIOS.parallel, getRandom),
+        )
       : listRibSides(blade, ribs).map((side) => createBranchedVenation(side, getRandom));
   const ribLines = ribs.map(({ curve, width }) => ({
     points: sampleRange(Math.ceil(length / 6) + 2, curve.getPoint),
     width,
   }));
+  const borders = style.venation === "bordered" ? halves.map((half) => createBorderVein(blade, half, midribWidth)) : [];
   return {
-    veins: [...ribLines, ...parts.flatMap(({ veins }) => veins)],
+    veins: [...ribLines, ...borders, ...parts.flatMap(({ veins }) => veins)],
     hatches: parts.flatMap(({ hatches }) => hatches),
   };
 }
