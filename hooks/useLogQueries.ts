@@ -10,10 +10,10 @@ import {
 import { QUERY_KEYS } from "@/hooks/queryKeys";
 import { useServices } from "@/hooks/useServices";
 import { useCalendar } from "@/hooks/useStores";
+import { LOG_PAGE_SIZE } from "@/lib/logLimits";
 import { createLogSearchTerms } from "@/lib/logSearch";
 import type { LogCursor, LogEntry } from "@/lib/logTypes";
 
-const PAGE_SIZE = 50;
 const SPECIES_ENTRY_LIMIT = 5;
 const EARLIER_YEAR_ENTRY_LIMIT = 3;
 const RECENT_LABEL_LIMIT = 4;
@@ -30,9 +30,9 @@ export function useLogPages(query: string): UseInfiniteQueryResult<InfiniteData<
 
   return useInfiniteQuery({
     queryKey: [...QUERY_KEYS.logPages, searchTerms],
-    queryFn: ({ pageParam }) => logRepository.listEntries({ limit: PAGE_SIZE, cursor: pageParam, searchTerms }),
+    queryFn: ({ pageParam }) => logRepository.listEntries({ limit: LOG_PAGE_SIZE, cursor: pageParam, searchTerms }),
     initialPageParam: undefined as LogCursor | undefined,
-    getNextPageParam: (lastPage) => (lastPage.length === PAGE_SIZE ? lastPage.at(-1) : undefined),
+    getNextPageParam: (lastPage) => (lastPage.length === LOG_PAGE_SIZE ? lastPage.at(-1) : undefined),
     placeholderData: keepPreviousData,
     // Every keystroke creates a query, so unused pages are dropped at once.
     gcTime: 0,

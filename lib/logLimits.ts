@@ -1,4 +1,5 @@
 export const FREE_ENTRY_LIMIT = 10;
+export const LOG_PAGE_SIZE = 50;
 export const MAX_PHOTO_COUNT = 3;
 
 /** Text lengths are counted in code points, after trimming. */
