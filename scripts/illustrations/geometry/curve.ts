@@ -20,7 +20,7 @@ const MINIMUM_SAMPLE_COUNT = 8;
 const ARC_LENGTH_DIVISIONS = 24;
 const END_TANGENT_EXTRAPOLATION = 1.8;
 
-function parsePoint(text: string): Vector3 {
+export function parsePoint(text: string): Vector3 {
   const [x, y, z = 0] = text.split(",").map(Number);
   if (![x, y, z].every(Number.isFinite)) throw new Error(`Invalid point "${text}": expected "x,y" or "x,y,z".`);
   return new Vector3(x, y, z);

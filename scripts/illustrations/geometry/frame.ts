@@ -58,3 +58,8 @@ export function getElevatedVector(frame: Frame, azimuth: number, elevationDegree
     .multiplyScalar(Math.cos(elevation))
     .addScaledVector(frame.forward, Math.sin(elevation));
 }
+
+/** Point `index` of a Fibonacci lattice that covers a sphere evenly; u runs between the poles and v around them. */
+export function sampleSphereLattice(index: number, count: number): { u: number; v: number } {
+  return { u: Math.acos(1 - (2 * index + 1) / count) / Math.PI, v: ((index * GOLDEN_ANGLE) / FULL_TURN) % 1 };
+}

@@ -9,6 +9,13 @@ const MIX_MULTIPLIER = 1274126177;
 /** Simplex noise in [-1, 1]. */
 export const sampleNoise = createNoise2D(randomLcg(NOISE_SEED));
 
+/** Sums simplex noise over `octaves` at the pixel position (`x`, `y`). */
+export function sampleOctaves(octaves: { amplitude: number; wavelength: number }[], x: number, y: number): number {
+  let sum = 0;
+  for (const { amplitude, wavelength } of octaves) sum += amplitude * sampleNoise(x / wavelength, y / wavelength);
+  return sum;
+}
+
 function getFeatureDistanceSquared(column: number, row: number, x: number, y: number): number {
   const key = Math.imul(column, COLUMN_MULTIPLIER) + Math.imul(row, ROW_MULTIPLIER);
   const hash = Math.imul(key ^ (key >>> 13), MIX_MULTIPLIER);

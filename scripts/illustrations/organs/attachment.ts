@@ -15,7 +15,7 @@ export type OrderedAttachment = Attachment & {
   fraction: number;
 };
 
-export type StalkOptions = Omit<StemOptions, "path"> & {
+type StalkOptions = Omit<StemOptions, "path"> & {
   start: Vector3;
   end: Vector3;
   /** Upward displacement of the midpoint as a fraction of the length; negative values curve the tip upwards. */

@@ -3,7 +3,7 @@ import type { Frame } from "../geometry/frame";
 import { type Scene, addSurface } from "../rendering/scene";
 import { type BladeOptions, addBlade } from "./blade/blade";
 
-export type CampylodromousBladeOptions = Omit<BladeOptions, "profile" | "venation">;
+type CampylodromousBladeOptions = Omit<BladeOptions, "profile" | "venation">;
 
 const OVATE_PROFILE = "0,0 0.012,0.3 0.08,0.72 0.26,1 0.5,0.8 0.72,0.36 0.87,0.1 1,0";
 /** Additional rotation in radians of a point that lies perpendicular to the midrib at its base. */
@@ -29,6 +29,7 @@ export function addCampylodromousBlade(scene: Scene, options: CampylodromousBlad
     ...blade.surface,
     getPoint: (u, v) => deformPoint(blade.surface.getPoint(u, v)),
   });
-  for (const stroke of source.strokes)
+  for (const stroke of source.strokes) {
     scene.strokes.push({ ...stroke, surface, points: stroke.points.map(deformPoint) });
+  }
 }

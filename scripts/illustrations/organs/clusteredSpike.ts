@@ -5,7 +5,7 @@ import { createRandom } from "../geometry/random";
 import type { ColorRamp } from "../rendering/color";
 import type { Scene, StrokeStyle } from "../rendering/scene";
 import { type OrderedAttachment, tiltTowardsViewer } from "./attachment";
-import { type FloretOptions, addFloret } from "./flower";
+import { type FloretOptions, addFloret } from "./floret";
 import { addOvoid } from "./fruit";
 import { arrangeAlongStem } from "./shoot";
 
@@ -27,7 +27,7 @@ const FLORET_RADIUS_RATIO = 1.5;
 /** Compensates for the light tones of `addFloret`, which suit white petals. */
 const FLORET_TONE_OFFSET = 0.2;
 
-/** Adds stalkless clusters of tiny petalless flowers along `axis`: an interrupted spike or a tassel. */
+/** Adds stalkless clusters of tiny petalless flowers along `axis`: an interrupted spike or a panicle branch. */
 export function addSpikeClusters(scene: Scene, axis: Curve, style: ClusteredSpikeStyle): OrderedAttachment[] {
   const { startFraction, ramp, floret } = style;
   const nodeCount = Math.ceil((axis.length * (1 - startFraction)) / style.spacing) + 1;

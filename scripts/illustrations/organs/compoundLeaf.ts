@@ -16,7 +16,7 @@ type CompoundLeafOptions = {
   roll?: number;
 };
 
-export type PinnateLeafOptions = CompoundLeafOptions & {
+type PinnateLeafOptions = CompoundLeafOptions & {
   leaflet: LeafStyle;
   pairCount: number;
   /** Stalk fractions of the lowest and highest pair. */
@@ -29,7 +29,7 @@ export type PinnateLeafOptions = CompoundLeafOptions & {
   terminalScale?: number;
 };
 
-export type PalmateLeafOptions = CompoundLeafOptions & {
+type PalmateLeafOptions = CompoundLeafOptions & {
   leaflet: LeafStyle;
   leafletCount: number;
   /** Degrees between the central and the outermost leaflet. */
@@ -40,7 +40,7 @@ export type PalmateLeafOptions = CompoundLeafOptions & {
   petioleRatios?: number[];
 };
 
-export type DividedLeafOptions = CompoundLeafOptions & {
+type DividedLeafOptions = CompoundLeafOptions & {
   /** The ultimate segment. A pinnatifid profile adds one more order of division cheaply. */
   segment: BladeStyle;
   /** Branches shorter than this many pixels are drawn as one segment. */

@@ -6,7 +6,7 @@ import type { Scene } from "../rendering/scene";
 import type { Attachment } from "./attachment";
 import { type StemStyle, addStem } from "./stem";
 
-export type CymeOptions = Attachment & {
+type CymeOptions = Attachment & {
   /** Center of the disc that the tips cover; `axis` is the disc's normal. */
   center: Vector3;
   radius: number;

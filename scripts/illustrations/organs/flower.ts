@@ -1,16 +1,13 @@
-import { Vector3 } from "three";
+import { MathUtils, Vector3 } from "three";
 import { FULL_TURN, createFrame, getElevatedVector, getRadialVector, movePoint } from "../geometry/frame";
-import { computeSmoothstep } from "../geometry/interpolation";
 import { createRandom, jitterVector } from "../geometry/random";
 import type { ColorRamp } from "../rendering/color";
-import { computeShade } from "../rendering/lighting";
-import { type Scene, type StrokeStyle, addSurface } from "../rendering/scene";
+import type { Scene, StrokeStyle } from "../rendering/scene";
 import type { Attachment } from "./attachment";
-import { addBlade } from "./blade/blade";
+import { type Blade, addBlade } from "./blade/blade";
 import type { BladeStyle } from "./blade/bladeStyle";
 import { addOvoid } from "./fruit";
-import { addRingOutline } from "./markings";
-import { FINE_OUTLINE, IVORY_RAMP, STEM_RAMP, WHITE_RAMP } from "./palette";
+import { FINE_OUTLINE, IVORY_RAMP, STEM_RAMP } from "./palette";
 import { addStem } from "./stem";
 
 type RingOptions = Attachment & {
@@ -29,7 +26,7 @@ export type WhorlOptions = RingOptions & {
   jitter?: number;
 };
 
-export type StamenOptions = RingOptions & {
+type StamenOptions = RingOptions & {
   antherRamp: ColorRamp;
   antherRadius: number;
   filamentRamp?: ColorRamp;
@@ -48,42 +45,29 @@ export type FlowerStyle = {
   styleCount?: number;
 };
 
-export type FloretOptions = Attachment & {
-  radius: number;
-  petalCount?: number;
-  hasPointedPetals?: boolean;
-  ramp?: ColorRamp;
-  centerRamp?: ColorRamp;
-  outline?: StrokeStyle;
-};
-
 /** Degrees by which each blade of a whorl is pitched, so that neighbours overlap without intersecting. */
 const OVERLAP_ROLL = 11;
+const AZIMUTH_JITTER_RATIO = 0.8;
 const FILAMENT_OUTLINE: StrokeStyle = { color: "#5d5538", width: 0.5, opacity: 0.7 };
 const ANTHER_OUTLINE: StrokeStyle = { color: "#4b3818", width: 0.6 };
-const FLORET_OUTLINE: StrokeStyle = { color: "#46523a", width: 0.6, opacity: 0.8 };
 
 /** Adds a ring of petals, sepals or bracts; `elevations` apply to the basal and apical half of each blade. */
-export function addWhorl(scene: Scene, options: WhorlOptions): void {
+export function addWhorl(scene: Scene, options: WhorlOptions): Blade[] {
   const { origin, count, length, elevations, phase = 0, jitter = 7 } = options;
   const getRandom = createRandom(origin, length, count);
   const frame = createFrame(options.axis);
-  for (let index = 0; index < count; index++) {
+  return Array.from({ length: count }, (_, index) => {
     const azimuth = ((index + phase) / count) * FULL_TURN;
     const midrib = [movePoint(origin, getRadialVector(frame, azimuth), options.baseRadius)];
-    elevations.forEach((elevation, half) => {
-      const azimuthJitter = (getRandom(-jitter, jitter) / 450) * FULL_TURN;
+    elevations.forEach((elevation, halfIndex) => {
+      const azimuthJitter = MathUtils.degToRad(getRandom(-jitter, jitter) * AZIMUTH_JITTER_RATIO);
       const direction = getElevatedVector(frame, azimuth + azimuthJitter, elevation + getRandom(-jitter, jitter));
-      midrib.push(movePoint(midrib[half], direction, length * getRandom(0.46, 0.54)));
+      midrib.push(movePoint(midrib[halfIndex], direction, length * getRandom(0.46, 0.54)));
     });
     const normal = getElevatedVector(frame, azimuth, elevations[0] + 90);
-    addBlade(scene, {
-      ...options.blade,
-      midrib,
-      normal,
-      roll: [OVERLAP_ROLL, OVERLAP_ROLL + getRandom(-2, 2) * jitter],
-    });
-  }
+    const roll = [OVERLAP_ROLL, OVERLAP_ROLL + getRandom(-2, 2) * jitter];
+    return addBlade(scene, { ...options.blade, midrib, normal, roll });
+  });
 }
 
 /** Adds a ring of stamens; `elevations` is the range of filament angles. */
@@ -148,31 +132,4 @@ export function addFlower(scene: Scene, options: FlowerStyle & Attachment & { ra
     const size = { length: radius * stamens.lengthRatio, antherRadius: radius * stamens.antherRatio };
     addStamens(scene, { ...ring, ...stamens, ...size, elevations: [elevations[0] + 10, elevations[0] + 36] });
   }
-}
-
-/** Radius fraction of a floret's outline; `position` counts petals, and whole numbers fall between them. */
-function computePetalExtent(position: number, isPointed: boolean = false): number {
-  if (isPointed) return 1 - 0.68 * Math.abs(2 * (position % 1) - 1);
-  return 0.36 + 0.64 * Math.abs(Math.sin(position * Math.PI)) ** 0.6;
-}
-
-/** Adds a tiny flower as one surface, cheap enough to draw in hundreds. Suits a radius of 4 to 16 pixels. */
-export function addFloret(scene: Scene, options: FloretOptions): void {
-  const { origin, radius, petalCount = 5, ramp = WHITE_RAMP, centerRamp = STEM_RAMP } = options;
-  const getRandom = createRandom(origin);
-  const frame = createFrame(jitterVector(options.axis, 0.2, getRandom));
-  const phase = getRandom(0, FULL_TURN);
-  const surface = addSurface(scene, {
-    uCount: 2,
-    vCount: petalCount * 8,
-    getPoint(u, v) {
-      const extent = computePetalExtent(v * petalCount, options.hasPointedPetals);
-      return movePoint(origin, getElevatedVector(frame, v * FULL_TURN + phase, 12), 0.01 + u * radius * extent);
-    },
-    shadeFragment({ normal, shadow, u }) {
-      const tone = 0.08 + 0.3 * computeShade(normal) + 0.36 * shadow;
-      return { color: ramp(tone).lerp(centerRamp(tone + 0.1), computeSmoothstep(0.36, 0.22, u)), tone };
-    },
-  });
-  addRingOutline(scene, surface, 1, options.outline ?? FLORET_OUTLINE);
 }

@@ -1,5 +1,5 @@
 import { Vector3 } from "three";
-import { FULL_TURN, GOLDEN_ANGLE, createFrame, getRadialVector, movePoint } from "../geometry/frame";
+import { FULL_TURN, GOLDEN_ANGLE, createFrame, getRadialVector, movePoint, transformPoint } from "../geometry/frame";
 import { computeSmoothstep, interpolateValues } from "../geometry/interpolation";
 import { sampleNoise } from "../geometry/noise";
 import { createRandom, jitterVector, sampleNoiseOffset } from "../geometry/random";
@@ -25,7 +25,7 @@ export type Ovoid = {
   apex: Attachment;
 };
 
-export type AggregateFruitOptions = Attachment & {
+type AggregateFruitOptions = Attachment & {
   radius: number;
   ramp: ColorRamp;
   apexRamp?: ColorRamp;
@@ -64,12 +64,22 @@ export function addOvoid(scene: Scene, options: OvoidStyle & { center: Vector3; 
   return { surface, center, apex };
 }
 
-/** Adds an ovoid whose base is at `origin`: berry, drupe, hip or pome. */
-export function addBerry(scene: Scene, options: OvoidStyle & Attachment): Ovoid {
-  const { origin, axis, radius, elongation = 1 } = options;
-  return addOvoid(scene, {
-    ...options,
-    center: movePoint(origin, axis.clone().normalize(), radius * elongation * 0.94),
+/** Adds an ovoid whose base is at `origin`: berry, drupe, hip or pome. `apexScar` is the remnant of the style. */
+export function addBerry(scene: Scene, options: OvoidStyle & Attachment & { apexScar?: OvoidStyle }): Ovoid {
+  const { origin, axis, radius, apexScar, elongation = 1 } = options;
+  const center = movePoint(origin, axis.clone().normalize(), radius * elongation * 0.94);
+  const berry = addOvoid(scene, { ...options, center });
+  if (apexScar) addOvoid(scene, { ...apexScar, center: berry.apex.origin });
+  return berry;
+}
+
+/** Adds two ovoids side by side; `offset` locates each center in radii, along `axis` and then across it. */
+export function addTwinFruit(scene: Scene, options: OvoidStyle & Attachment & { offset: [number, number] }): Ovoid[] {
+  const { origin, axis, radius } = options;
+  const [axial, lateral] = options.offset;
+  return [-1, 1].map((sign) => {
+    const center = transformPoint(origin, createFrame(axis), radius * axial, sign * radius * lateral, 0);
+    return addOvoid(scene, { ...options, center });
   });
 }
 

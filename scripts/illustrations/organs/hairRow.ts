@@ -1,7 +1,8 @@
 import type { Vector3 } from "three";
-import { movePoint } from "../geometry/frame";
+import { movePoint, sampleSphereLattice } from "../geometry/frame";
 import { createRandom } from "../geometry/random";
 import type { Scene, Surface } from "../rendering/scene";
+import type { Ovoid } from "./fruit";
 import { WHITE_RAMP } from "./palette";
 import { addStem } from "./stem";
 
@@ -15,7 +16,7 @@ export type HairRowStyle = {
 };
 
 /** A row over t in [0, 1]; each hair points from the inner point through the base point. */
-export type HairRow = {
+type HairRow = {
   getBasePoint(t: number): Vector3;
   getInnerPoint(t: number): Vector3;
 };
@@ -48,5 +49,14 @@ export function addHairRow(scene: Scene, row: HairRow, { count, length, curvatur
     const points = [base, middle, movePoint(base, outward, height).addScaledVector(backward, bend)];
     if (radius) addStem(scene, { ...SOLID_HAIR, path: points, radii: [radius, radius * 0.6, 0.3] });
     else scene.strokes.push({ ...HAIR_STROKE, kind: "line", points });
+  }
+}
+
+/** Covers an ovoid evenly with hairs, as one-hair rows on a Fibonacci lattice. */
+export function addHairLattice(scene: Scene, { surface, center }: Ovoid, style: HairRowStyle): void {
+  for (let index = 0; index < style.count; index++) {
+    const { u, v } = sampleSphereLattice(index, style.count);
+    const { getBasePoint } = createTubeRow(surface, v, u, u + DERIVATIVE_STEP);
+    addHairRow(scene, { getBasePoint, getInnerPoint: () => center }, { ...style, count: 1 });
   }
 }

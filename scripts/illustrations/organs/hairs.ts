@@ -5,8 +5,9 @@ import { sampleRange } from "../geometry/interpolation";
 import { type RandomSampler, createRandom, jitterVector } from "../geometry/random";
 import type { Scene, StrokeStyle, Surface } from "../rendering/scene";
 import type { Blade } from "./blade/blade";
+import { type Stem, type StemOptions, addStem } from "./stem";
 
-export type HairOptions = Partial<StrokeStyle> & {
+type HairOptions = Partial<StrokeStyle> & {
   count: number;
   length: number;
   /** Slant towards the organ's tip; negative values slant towards its base. */
@@ -14,6 +15,9 @@ export type HairOptions = Partial<StrokeStyle> & {
   /** Random waviness as a fraction of `length`, for wool; omitted for straight hairs. */
   curl?: number;
 };
+
+/** `density` is in hairs per pixel of stem length. */
+type HairLayer = Omit<HairOptions, "count"> & { density: number };
 
 const HAIR_STYLE: StrokeStyle = { color: "#54452f", width: 0.55, opacity: 0.65 };
 const DERIVATIVE_STEP = 0.002;
@@ -50,14 +54,22 @@ export function addHairs(scene: Scene, { surface }: { surface: Surface }, option
   }
 }
 
+export function addHairyStem(scene: Scene, options: StemOptions, layers: HairLayer[]): Stem {
+  const stem = addStem(scene, options);
+  for (const { density, ...layer } of layers) {
+    addHairs(scene, stem, { ...layer, count: Math.round(stem.length * density) });
+  }
+  return stem;
+}
+
 /** Adds a fringe of hairs that project from the edge of `blade`. */
 export function addMarginHairs(scene: Scene, blade: Blade, options: Omit<HairOptions, "slant" | "curl">): void {
   const { count, length, ...style } = options;
   const getRandom = createRandom(blade.getPoint(1), count);
   for (let index = 0; index < count; index++) {
     const t = getRandom();
-    const base = blade.getMarginPoint(t);
-    const midribPoint = blade.getPoint(FRINGE_ORIGIN_SCALE * (1 - Math.abs(2 * t - 1)));
+    const base = blade.getMarginPoint(t, index % 2 ? 1 : -1);
+    const midribPoint = blade.getPoint(FRINGE_ORIGIN_SCALE * t);
     const outward = jitterVector(base.clone().sub(midribPoint).normalize(), 0.4, getRandom);
     const points = [base, movePoint(base, outward, length * getRandom(0.5, 1.2))];
     scene.strokes.push({ ...HAIR_STYLE, ...style, kind: "line", points });

@@ -1,18 +1,18 @@
 import { MathUtils, Vector3 } from "three";
 import { createCurve, parsePath } from "../geometry/curve";
 import { VIEW_AXIS } from "../geometry/frame";
-import { interpolateValues, sampleRange } from "../geometry/interpolation";
+import { interpolateValues } from "../geometry/interpolation";
 import type { ColorRamp } from "../rendering/color";
 import { type Scene, type StrokeStyle, addSurface } from "../rendering/scene";
 import { addBlade } from "./blade/blade";
 import { WHITE_PETAL } from "./blade/presets";
 import { PROFILES } from "./blade/profiles";
 import { addStamens } from "./flower";
-import { addLongitudinalStrokes } from "./markings";
+import { addEdgeOutlines, addLongitudinalStrokes } from "./markings";
 import { BLACK_RAMP, IVORY_RAMP } from "./palette";
 import { shadeSolid } from "./solidShader";
 
-export type HoodedFlowerOptions = {
+type HoodedFlowerOptions = {
   origin: Vector3;
   /** Distance in pixels from the receptacle to the top of the hood. */
   height: number;
@@ -47,10 +47,7 @@ function addHood(scene: Scene, { ramp, outline, height }: HoodedFlowerOptions, t
     shadeFragment: (fragment) => shadeSolid({ ramp, gloss: 0.15, toneOffset: -0.04 }, height / 2, fragment),
     outline,
   });
-  for (const v of [0, 1]) {
-    const points = sampleRange(surface.uCount, (u) => surface.getPoint(u, v));
-    scene.strokes.push({ ...outline, kind: "outline", surface, points });
-  }
+  addEdgeOutlines(scene, surface, outline);
   addLongitudinalStrokes(scene, surface, 22, { ...outline, kind: "line", width: 0.8, opacity: 0.45 });
 }
 

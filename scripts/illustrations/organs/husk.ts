@@ -1,8 +1,15 @@
 import { MathUtils, type Vector3 } from "three";
-import { FULL_TURN, GOLDEN_ANGLE, createFrame, getElevatedVector, getRadialVector, movePoint } from "../geometry/frame";
-import { sampleRange } from "../geometry/interpolation";
+import {
+  FULL_TURN,
+  createFrame,
+  getElevatedVector,
+  getRadialVector,
+  movePoint,
+  sampleSphereLattice,
+} from "../geometry/frame";
 import { type Scene, type Surface, addSurface } from "../rendering/scene";
 import type { Attachment } from "./attachment";
+import { addEdgeOutlines } from "./markings";
 import { BROWN_OUTLINE } from "./palette";
 import { type GlossyStyle, shadeSolid } from "./solidShader";
 
@@ -29,6 +36,7 @@ export type HuskPlacement = {
 type ValveMapping = (u: number, v: number, depth: number) => Vector3;
 
 const SEGMENT_COUNT = 40;
+const SPINELESS_BORDER = 0.04;
 
 function createValveMapping(options: HuskStyle & HuskPlacement, index: number): ValveMapping {
   const { center, radius, valveCount, thickness, opening, phase = 0 } = options;
@@ -56,28 +64,16 @@ function addValveFace(scene: Scene, style: GlossyStyle, radius: number, getPoint
     outline,
     shadowStrength,
   });
-  for (const v of [0, 1]) {
-    scene.strokes.push({
-      ...outline,
-      kind: "outline",
-      surface,
-      points: sampleRange(SEGMENT_COUNT, (u) => getPoint(u, v)),
-    });
-  }
+  addEdgeOutlines(scene, surface, outline);
 }
 
 function listSpineAttachments(mapPoint: ValveMapping, count: number): Attachment[] {
   return Array.from({ length: count }, (_, index) => {
-    const u = Math.acos(1 - (2 * index + 1) / count) / Math.PI;
-    const v = MathUtils.lerp(0.04, 0.96, ((index * GOLDEN_ANGLE) / FULL_TURN) % 1);
-    const origin = mapPoint(u, v, 0);
-    return {
-      origin,
-      axis: origin
-        .clone()
-        .sub(mapPoint(u, v, 1))
-        .normalize(),
-    };
+    const lattice = sampleSphereLattice(index, count);
+    const v = MathUtils.lerp(SPINELESS_BORDER, 1 - SPINELESS_BORDER, lattice.v);
+    const origin = mapPoint(lattice.u, v, 0);
+    const innerPoint = mapPoint(lattice.u, v, 1);
+    return { origin, axis: origin.clone().sub(innerPoint).normalize() };
   });
 }
 

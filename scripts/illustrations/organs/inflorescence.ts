@@ -21,14 +21,12 @@ export type UmbelStyle = {
   bracts?: Pick<WhorlOptions, "blade" | "count" | "length" | "elevations">;
 };
 
-export type RacemeOptions = NodeLayout & {
+type RacemeOptions = NodeLayout & {
   /** From the lowest pedicel to the highest. */
   pedicelLengths: number[];
   pedicelRadius: number;
   /** Downward bends as fractions of the pedicel length, from the lowest to the highest. */
   droops?: number[];
-  /** Pulls every pedicel to the right (positive) or left (negative); 1.5 gives a one-sided raceme. */
-  sideBias?: number;
   stalk?: StemStyle;
 };
 
@@ -74,12 +72,11 @@ export function addCompoundUmbel(scene: Scene, options: Attachment & { levels: U
 
 /** Adds pedicels along `stem`, and returns their tips for flowers or fruit. Short pedicels make a spike. */
 export function addRaceme(scene: Scene, stem: Curve, options: RacemeOptions): OrderedAttachment[] {
-  const { pedicelLengths, pedicelRadius, droops = [0], sideBias = 0 } = options;
+  const { pedicelLengths, pedicelRadius, droops = [0] } = options;
   return arrangeAlongStem(stem, options).map(({ origin, axis, fraction }) => {
     const length = interpolateValues(pedicelLengths, fraction);
-    const direction = offsetPoint(axis, sideBias, 0).normalize();
-    const tip = offsetPoint(movePoint(origin, direction, length), 0, length * interpolateValues(droops, fraction));
-    const path = [origin, movePoint(origin, direction, length * 0.55), tip];
+    const tip = offsetPoint(movePoint(origin, axis, length), 0, length * interpolateValues(droops, fraction));
+    const path = [origin, movePoint(origin, axis, length * 0.55), tip];
     const pedicel = addStem(scene, { ...options.stalk, path, radii: [pedicelRadius * 1.2, pedicelRadius] });
     return { ...getTipAttachment(pedicel), fraction };
   });

@@ -1,12 +1,11 @@
 import type { Vector3 } from "three";
-import { type PathInput, parsePath } from "../geometry/curve";
-import { createFrame, movePoint, offsetPoint, transformPoint } from "../geometry/frame";
+import { VIEW_AXIS, createFrame, movePoint, rotateFrame, transformPoint } from "../geometry/frame";
 import { createRandom } from "../geometry/random";
 import type { Scene } from "../rendering/scene";
 import type { Attachment } from "./attachment";
 import { type Blade, type BladeOptions, addBlade } from "./blade/blade";
 import type { BladeStyle } from "./blade/bladeStyle";
-import { type Stem, type StemStyle, addStem } from "./stem";
+import { type StemStyle, addStem } from "./stem";
 
 export type LeafStyle = {
   blade: BladeStyle;
@@ -22,12 +21,6 @@ export type LeafStyle = {
 };
 
 export type LeafOptions = LeafStyle & Attachment & Pick<BladeOptions, "normal" | "roll" | "depthOffset">;
-
-export type StalkedLeafOptions = BladeOptions & {
-  /** Points of the petiole before the blade; it continues into the midrib. */
-  petiolePath: PathInput;
-  petiole: StemStyle & { radii: number[] };
-};
 
 const PETIOLE_RADIUS_RATIOS = [0.016, 0.011, 0.009];
 const MINIMUM_PETIOLE_RADIUS = 0.8;
@@ -62,12 +55,15 @@ export function addLeaf(scene: Scene, options: LeafOptions): Blade {
   return blade;
 }
 
-/** Adds a leaf whose petiole and midrib both follow explicit paths. */
-export function addStalkedLeaf(scene: Scene, options: StalkedLeafOptions): { blade: Blade; petiole: Stem } {
-  const blade = addBlade(scene, options);
-  const overlap = [blade.getPoint(0), blade.getPoint(0.09), offsetPoint(blade.getPoint(0.2), 0, 0, -4)];
-  return {
-    blade,
-    petiole: addStem(scene, { ...options.petiole, path: [...parsePath(options.petiolePath), ...overlap] }),
-  };
+/** Adds `count` leaves around one node, in a plane tilted towards the viewer. Shorter leaves are more upright. */
+export function addLeafWhorl(scene: Scene, { origin, axis }: Attachment, leaf: LeafStyle, count: number): Blade[] {
+  const getRandom = createRandom(origin);
+  const normal = movePoint(axis, VIEW_AXIS, getRandom(1.1, 1.6)).normalize();
+  const frame = createFrame(axis.clone().projectOnPlane(normal), normal);
+  const slope = 0.1 + (40 / leaf.length) ** 2;
+  return Array.from({ length: count }, (_, index) => {
+    const radial = rotateFrame(frame, ((index + 0.5) * 360) / count + getRandom(-8, 8)).forward;
+    const length = leaf.length * getRandom(0.88, 1.05);
+    return addLeaf(scene, { ...leaf, origin, normal, length, axis: movePoint(radial, axis, slope) });
+  });
 }

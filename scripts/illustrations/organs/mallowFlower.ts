@@ -37,20 +37,7 @@ function addPetalVeins(scene: Scene, surface: Surface): void {
   }
 }
 
-export function addMallowFlower(scene: Scene, { origin, axis }: Attachment, length: number): void {
-  const ring = { axis, count: 5, baseRadius: 6, phase: createRandom(origin)(), jitter: 4 };
-  // addWhorl returns nothing, but appends exactly one surface per petal.
-  const firstPetalIndex = scene.surfaces.length;
-  addWhorl(scene, { ...ring, origin, blade: PETAL, length, elevations: [28, 6] });
-  for (const surface of scene.surfaces.slice(firstPetalIndex)) addPetalVeins(scene, surface);
-  addWhorl(scene, {
-    ...ring,
-    origin: movePoint(origin, axis, -4),
-    blade: SEPAL,
-    length: length * 0.3,
-    elevations: [10, 0],
-    phase: ring.phase + 0.5,
-  });
+function addStamenColumn(scene: Scene, { origin, axis }: Attachment): void {
   const column = addStem(scene, {
     path: [origin, offsetPoint(movePoint(origin, axis, 40), 0, -16)],
     radii: [8, 5.5],
@@ -70,6 +57,21 @@ export function addMallowFlower(scene: Scene, { origin, axis }: Attachment, leng
       antherRadius: 3,
     });
   }
+}
+
+export function addMallowFlower(scene: Scene, { origin, axis }: Attachment, length: number): void {
+  const ring = { axis, count: 5, baseRadius: 6, phase: createRandom(origin)(), jitter: 4 };
+  const petals = addWhorl(scene, { ...ring, origin, blade: PETAL, length, elevations: [28, 6] });
+  for (const { surface } of petals) addPetalVeins(scene, surface);
+  addWhorl(scene, {
+    ...ring,
+    origin: movePoint(origin, axis, -4),
+    blade: SEPAL,
+    length: length * 0.3,
+    elevations: [10, 0],
+    phase: ring.phase + 0.5,
+  });
+  addStamenColumn(scene, { origin, axis });
 }
 
 export function addMallowBud(scene: Scene, attachment: Attachment): void {

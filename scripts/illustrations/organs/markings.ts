@@ -4,7 +4,7 @@ import { sampleNoise } from "../geometry/noise";
 import type { ColorRamp } from "../rendering/color";
 import type { Scene, Stroke, StrokeStyle, Surface } from "../rendering/scene";
 
-export type BlotchStyle = {
+type BlotchStyle = {
   ramp: ColorRamp;
   /** Approximate width in pixels. */
   size: number;
@@ -65,4 +65,12 @@ export function addLongitudinalStrokes(
 export function addRingOutline(scene: Scene, surface: Surface, u: number, style: StrokeStyle): void {
   const points = sampleRange(surface.vCount, (v) => surface.getPoint(u, v));
   scene.strokes.push({ ...style, kind: "outline", surface, points });
+}
+
+/** Outlines the two lengthwise edges of an open `surface`. */
+export function addEdgeOutlines(scene: Scene, surface: Surface, style: StrokeStyle): void {
+  for (const v of [0, 1]) {
+    const points = sampleRange(surface.uCount, (u) => surface.getPoint(u, v));
+    scene.strokes.push({ ...style, kind: "outline", surface, points });
+  }
 }

@@ -7,7 +7,7 @@ import type { Scene } from "../rendering/scene";
 import { type LeafStyle, addLeaf } from "./leaf";
 import { type Stem, type StemOptions, addStem } from "./stem";
 
-export type PairedShootOptions = {
+type PairedShootOptions = {
   stem: StemOptions;
   leaf: LeafStyle;
   /** Leaf length multipliers, from the base of the stem to its tip. */

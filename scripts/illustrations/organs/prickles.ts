@@ -3,12 +3,12 @@ import { FULL_TURN, getRadialVector, movePoint } from "../geometry/frame";
 import { computeSmoothstep } from "../geometry/interpolation";
 import { createRandom } from "../geometry/random";
 import { createRamp } from "../rendering/color";
-import { computeShade } from "../rendering/lighting";
+import { type LightingWeights, computeLighting } from "../rendering/lighting";
 import { type Scene, addSurface } from "../rendering/scene";
 import { BROWN_OUTLINE } from "./palette";
 import type { Stem } from "./stem";
 
-export type PrickleOptions = {
+type PrickleOptions = {
   count: number;
   length: number;
   /** From 0 (straight) to 1 (hooked towards the base of the stem). */
@@ -17,6 +17,7 @@ export type PrickleOptions = {
 
 const PRICKLE_RAMP = createRamp("#f6e6b8 #dfb77e #b9784f #7c402e");
 const THICKNESS_RATIO = 0.36;
+const LIGHTING: LightingWeights = { base: 0.15, shade: 0.6, shadow: 0.3 };
 
 function addPrickle(
   scene: Scene,
@@ -40,9 +41,12 @@ function addPrickle(
         .addScaledVector(forward, lengthwise - curvature * length * u ** 2.4)
         .addScaledVector(across, width * THICKNESS_RATIO * Math.sin(angle));
     },
-    shadeFragment({ normal, shadow, u }) {
-      const tone = 0.15 + 0.6 * computeShade(normal) + 0.3 * shadow;
-      return { color: stem.getColor(tone, t).lerp(PRICKLE_RAMP(tone), computeSmoothstep(0.05, 0.65, u)), tone };
+    shadeFragment(fragment) {
+      const tone = computeLighting(fragment, LIGHTING);
+      return {
+        color: stem.getColor(tone, t).lerp(PRICKLE_RAMP(tone), computeSmoothstep(0.05, 0.65, fragment.u)),
+        tone,
+      };
     },
     outline: { ...BROWN_OUTLINE, width: length > 16 ? 1.05 : 0.7 },
     shadowStrength: 0.4,

@@ -1,8 +1,8 @@
-import type { Vector3 } from "three";
+import type { Color, Vector3 } from "three";
 import { type Curve, createCurve, parsePath } from "../geometry/curve";
 import { type Frame, FULL_TURN, createFrame, getRadialVector, transformPoint } from "../geometry/frame";
 import { sampleNoise } from "../geometry/noise";
-import { type Scene, type Surface, addSurface } from "../rendering/scene";
+import { type Fragment, type Scene, type ShadedFragment, type Surface, addSurface } from "../rendering/scene";
 import type { Attachment } from "./attachment";
 import { addLongitudinalStrokes, addRingOutline } from "./markings";
 import { BROWN_OUTLINE } from "./palette";
@@ -27,6 +27,8 @@ export type RevolvedStyle = GlossyStyle & {
 export type RevolvedOptions = RevolvedStyle &
   Attachment & {
     length: number;
+    /** Mutates the shaded color of each fragment on the inner face. */
+    applyInteriorPattern?(color: Color, fragment: Fragment): void;
   };
 
 const MESH_SPACING = 2;
@@ -51,9 +53,16 @@ function computeSurfacePoint(options: RevolvedOptions, profile: Curve, frame: Fr
   return center.addScaledVector(radial, Math.max(0.01, radius * (1 + rib + variation)));
 }
 
+function shadeFace(options: RevolvedOptions, radius: number, fragment: Fragment): ShadedFragment {
+  if (!fragment.isBackFace) return shadeSolid(options, radius, fragment);
+  const shaded = shadeSolid(options.interior ?? options, radius, fragment);
+  options.applyInteriorPattern?.(shaded.color, fragment);
+  return shaded;
+}
+
 /** Revolves `profile` about `axis`: bell, tube, cup, bud, bulb, taproot, capsule or nut. */
 export function addRevolvedSurface(scene: Scene, options: RevolvedOptions): { surface: Surface } {
-  const { outline = BROWN_OUTLINE, interior = options, ribs, lobes } = options;
+  const { outline = BROWN_OUTLINE, ribs, lobes } = options;
   const controlPoints = parsePath(options.profile).map((point) => point.multiplyScalar(options.length));
   const profile = createCurve(controlPoints);
   const radius = Math.max(...controlPoints.map(({ y }) => y));
@@ -63,7 +72,7 @@ export function addRevolvedSurface(scene: Scene, options: RevolvedOptions): { su
     uCount: Math.max(12, Math.ceil(profile.length / MESH_SPACING)),
     vCount: sectorCount * Math.max(3, Math.ceil((radius * 2) / sectorCount)),
     getPoint: (u, v) => computeSurfacePoint(options, profile, frame, u, v),
-    shadeFragment: (fragment) => shadeSolid(fragment.isBackFace ? interior : options, radius, fragment),
+    shadeFragment: (fragment) => shadeFace(options, radius, fragment),
     outline,
     shadowStrength: options.shadowStrength,
   });

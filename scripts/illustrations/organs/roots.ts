@@ -8,7 +8,7 @@ import type { Scene } from "../rendering/scene";
 import { IVORY_RAMP } from "./palette";
 import { addStem } from "./stem";
 
-export type RootOptions = {
+type RootOptions = {
   origin: Vector3;
   count: number;
   length: number;

@@ -4,10 +4,10 @@ import { computeSmoothstep, interpolateValues } from "../geometry/interpolation"
 import { sampleNoise } from "../geometry/noise";
 import { quantizeTone } from "../rendering/lighting";
 import { type Fragment, type Scene, type Surface, addSurface } from "../rendering/scene";
-import { addLongitudinalStrokes, addRingOutline } from "./markings";
+import { addEdgeOutlines, addRingOutline } from "./markings";
 import { BROWN_OUTLINE, BROWN_RAMP, IVORY_RAMP, YELLOW_RAMP } from "./palette";
 
-export type RootstockOptions = {
+type RootstockOptions = {
   /** Center of the upper end. */
   origin: Vector3;
   length: number;
@@ -57,7 +57,7 @@ export function addChamberedRootstock(scene: Scene, options: RootstockOptions): 
     },
     shadeFragment: (fragment) => ({ color: computeColor(fragment, chamberCount), tone: 0 }),
   });
-  for (const v of [0, 1]) addLongitudinalStrokes(scene, surface, 1, { ...BROWN_OUTLINE, kind: "outline" }, v);
+  addEdgeOutlines(scene, surface, BROWN_OUTLINE);
   for (const u of [0, 1]) addRingOutline(scene, surface, u, BROWN_OUTLINE);
   return surface;
 }

@@ -1,11 +1,10 @@
-import { MathUtils, Vector3 } from "three";
+import { MathUtils } from "three";
 import type { Curve } from "../geometry/curve";
 import { FULL_TURN, GOLDEN_ANGLE, VIEW_AXIS, createFrame, getElevatedVector, movePoint } from "../geometry/frame";
 import { interpolateValues, sampleRange } from "../geometry/interpolation";
 import { createRandom } from "../geometry/random";
 import type { Scene } from "../rendering/scene";
 import type { OrderedAttachment } from "./attachment";
-import type { Blade } from "./blade/blade";
 import { type LeafStyle, addLeaf } from "./leaf";
 import { type Stem, type StemOptions, addStem } from "./stem";
 
@@ -29,29 +28,9 @@ export type LeafyShootOptions = NodeLayout & {
   scales?: number[];
 };
 
-export type LeafyShoot = {
-  stem: Stem;
-  blades: Blade[];
-  /** One per leaf, for flowers in the axils. */
-  attachments: OrderedAttachment[];
-};
-
-export type RosetteOptions = {
-  origin: Vector3;
-  leaf: LeafStyle;
-  count: number;
-  /** The plant's vertical axis; the default shows the rosette obliquely from above. */
-  axis?: Vector3;
-  /** Degrees above the ground, from the outermost leaf to the innermost. */
-  elevations?: number[];
-  /** Leaf length multipliers, from the outermost leaf to the innermost. */
-  scales?: number[];
-};
-
 const QUARTER_TURN = Math.PI / 2;
 const DECUSSATE_OFFSET = 0.6;
 const WHORL_TILT = 0.75;
-const ROSETTE_AXIS = new Vector3(0, -0.65, 0.76);
 
 function listAzimuths({ arrangement, whorlSize = 6 }: NodeLayout, nodeIndex: number): number[] {
   switch (arrangement) {
@@ -86,28 +65,13 @@ export function arrangeAlongStem(stem: Curve, layout: NodeLayout): OrderedAttach
   }).flat();
 }
 
-export function addLeafyShoot(scene: Scene, options: LeafyShootOptions): LeafyShoot {
+/** Adds a stem with simple leaves at evenly spaced nodes. */
+export function addLeafyShoot(scene: Scene, options: LeafyShootOptions): Stem {
   const { leaf, scales = [1, 0.9, 0.5] } = options;
   const stem = addStem(scene, options.stem);
-  const attachments = arrangeAlongStem(stem, options);
   const normal = movePoint(VIEW_AXIS, stem.getFrame(0.5).forward, 0.3);
-  const blades = attachments.map(({ origin, axis, fraction }) =>
-    addLeaf(scene, { ...leaf, origin, axis, normal, length: leaf.length * interpolateValues(scales, fraction) }),
-  );
-  return { stem, blades, attachments };
-}
-
-/** Adds leaves in a golden-angle spiral around `origin`, the inner ones in front. */
-export function addRosette(scene: Scene, options: RosetteOptions): Blade[] {
-  const { leaf, axis = ROSETTE_AXIS, elevations = [4, 14, 38], scales = [1, 0.88, 0.45] } = options;
-  const frame = createFrame(axis);
-  const normal = movePoint(frame.forward, VIEW_AXIS, 1);
-  return sampleRange(options.count - 1, (fraction, index) => {
-    const direction = getElevatedVector(frame, 1 + index * GOLDEN_ANGLE, interpolateValues(elevations, fraction));
-    // Compressing depth keeps the projection while separating the leaves into non-intersecting layers.
-    direction.z *= 0.3;
-    const length = leaf.length * interpolateValues(scales, fraction) * direction.length();
-    const origin = movePoint(options.origin, VIEW_AXIS, fraction * leaf.length * 0.3);
-    return addLeaf(scene, { twist: 24, ...leaf, origin, axis: direction, normal, length });
-  });
+  for (const { origin, axis, fraction } of arrangeAlongStem(stem, options)) {
+    addLeaf(scene, { ...leaf, origin, axis, normal, length: leaf.length * interpolateValues(scales, fraction) });
+  }
+  return stem;
 }

@@ -1,16 +1,17 @@
 import type { Vector3 } from "three";
 import { offsetPoint } from "../geometry/frame";
-import { computeSmoothstep, interpolateValues, sampleRange } from "../geometry/interpolation";
+import { computeSmoothstep, interpolateValues } from "../geometry/interpolation";
 import { sampleNoise } from "../geometry/noise";
 import { createRamp, parseColor } from "../rendering/color";
-import { computeShade, quantizeTone } from "../rendering/lighting";
+import { type LightingWeights, computeLighting, quantizeTone } from "../rendering/lighting";
 import { type Fragment, type Scene, type ShadedFragment, addSurface } from "../rendering/scene";
-import { addLongitudinalStrokes } from "./markings";
+import { addEdgeOutlines, addLongitudinalStrokes } from "./markings";
 import { BROWN_OUTLINE, GREEN_OUTLINE } from "./palette";
 
 const INNER_RAMP = createRamp("#fbfae4 #e9ecbe #c8d392 #96a868 #5e7044");
 const OUTER_RAMP = createRamp("#f0f2c6 #c8d88c #98b45e #628440 #3a5429");
 const MARGIN_COLOR = parseColor("#7a3a54");
+const LIGHTING: LightingWeights = { base: 0.1, shade: 0.52, shadow: 0.3 };
 const VEIN_STROKE = { color: "#45562a", opacity: 0.45 };
 
 /** Cross-sections from base to tip: arc radius in pixels, arc half-angle in radians, and forward offset. */
@@ -38,7 +39,7 @@ function computeSpathePoint(origin: Vector3, height: number, u: number, v: numbe
 function shadeSpathe(fragment: Fragment): ShadedFragment {
   const { u, v, isBackFace } = fragment;
   const throatShade = isBackFace ? 0 : 0.4 * computeSmoothstep(0.52, 0.26, u);
-  const lighting = 0.1 + 0.52 * computeShade(fragment.normal) + 0.3 * fragment.shadow;
+  const lighting = computeLighting(fragment, LIGHTING);
   const tone = quantizeTone(fragment, lighting + throatShade + 0.05 * sampleNoise(u * 4, v * 45));
   const lateral = Math.abs(2 * v - 1) + 0.07 * sampleNoise(u * 9, v * 30) + 0.4 * computeSmoothstep(0.85, 1, u);
   const marginWeight = computeSmoothstep(0.72, 1.04, lateral) * computeSmoothstep(0.15, 0.34, u);
@@ -54,10 +55,7 @@ export function addSpathe(scene: Scene, origin: Vector3, height: number): void {
     shadeFragment: shadeSpathe,
     outline: GREEN_OUTLINE,
   });
-  for (const v of [0, 1]) {
-    const points = sampleRange(surface.uCount, (u) => surface.getPoint(u, v));
-    scene.strokes.push({ ...BROWN_OUTLINE, kind: "outline", surface, points });
-  }
+  addEdgeOutlines(scene, surface, BROWN_OUTLINE);
   addLongitudinalStrokes(scene, surface, 18, { ...VEIN_STROKE, kind: "line", width: 1 });
   addLongitudinalStrokes(scene, surface, 90, { ...VEIN_STROKE, kind: "hatch", width: 0.55, minimumTone: 0.36 });
 }

@@ -5,7 +5,7 @@ import { FULL_TURN, VIEW_AXIS, getRadialVector } from "../geometry/frame";
 import { computeSmoothstep, interpolateValues, sampleRange } from "../geometry/interpolation";
 import { sampleNoise } from "../geometry/noise";
 import { createRandom, sampleNoiseOffset } from "../geometry/random";
-import { computeShade, quantizeTone } from "../rendering/lighting";
+import { type LightingWeights, computeLighting, quantizeTone } from "../rendering/lighting";
 import { type Fragment, type Scene, type ShadedFragment, type Surface, addSurface } from "../rendering/scene";
 import { type SolidStyle, addLongitudinalStrokes, addRingOutline, applyBlotches, applySecondaryRamp } from "./markings";
 import { BROWN_OUTLINE, FINE_OUTLINE, IVORY_RAMP, STEM_RAMP } from "./palette";
@@ -46,6 +46,7 @@ type StemGeometry = {
   noiseOffset: number;
 };
 
+const LIGHTING: LightingWeights = { base: 0.12, shade: 0.58, shadow: 0.32 };
 const MESH_SPACING = 3;
 const RIDGE_DEPTH = 0.07;
 const NODE_SWELLING = 0.17;
@@ -100,7 +101,7 @@ function shadeStem(geometry: StemGeometry, fragment: Fragment): ShadedFragment {
   const along = fragment.u * curve.length;
   const around = fragment.v * maximumRadius * FULL_TURN;
   const streak = 0.08 * sampleNoise(along / 60 + noiseOffset, around / 4);
-  const lighting = 0.12 + 0.58 * computeShade(fragment.normal) + 0.32 * fragment.shadow;
+  const lighting = computeLighting(fragment, LIGHTING);
   const tone = quantizeTone(fragment, lighting + streak + (options.toneOffset ?? 0));
   const color = computeColor(geometry, tone, fragment.u, fragment.v);
   if (options.blotches) applyBlotches(color, options.blotches, tone, along / 2 + fragment.noiseOffset, around);

@@ -9,7 +9,7 @@ import { type SolidStyle, addLongitudinalStrokes, addRingOutline } from "./marki
 import { GREEN_OUTLINE, STEM_RAMP } from "./palette";
 import { addSolidHatching, shadeSolid } from "./solidShader";
 
-export type StemSegmentOptions = Attachment &
+type StemSegmentOptions = Attachment &
   SolidStyle & {
     length: number;
     radius: number;

@@ -8,7 +8,7 @@ import { BROWN_RAMP } from "./palette";
 import { type NodeLayout, arrangeAlongStem } from "./shoot";
 import { type Stem, type StemOptions, addStem } from "./stem";
 
-export type TaprootOptions = StemOptions & {
+type TaprootOptions = StemOptions & {
   lateralCount: number;
   lateralLength: number;
 };

@@ -1,18 +1,30 @@
 import { createFrame, movePoint, transformPoint } from "../geometry/frame";
 import { sampleRange } from "../geometry/interpolation";
 import type { Scene, StrokeStyle } from "../rendering/scene";
+import { type Attachment, tiltTowardsViewer } from "./attachment";
+import { addFloret } from "./floret";
 import { addOvoid } from "./fruit";
 import { GREEN_OUTLINE, IVORY_RAMP, RED_BARK_RAMP, UNDERSIDE_RAMP } from "./palette";
 import { type RevolvedOptions, addRevolvedSurface } from "./revolvedSurface";
 import { type Stem, type StemStyle, addStem } from "./stem";
 
-export type SchizocarpOptions = RevolvedOptions & {
+type SchizocarpOptions = RevolvedOptions & {
   /** Offset in pixels of each style's tip from its base: along the axis, then outwards. */
   styleOffset: [number, number];
 };
 
 /** Lighter than the default outline, which turns densely packed white florets gray. */
 export const PALE_FLORET_OUTLINE: StrokeStyle = { color: "#505c42", width: 0.5, opacity: 0.75 };
+
+/** Adds a white floret at the tip of a ray; `tilt` turns it towards the viewer. */
+export function addUmbelFloret(scene: Scene, tip: Attachment, radius: number, tilt: number): void {
+  addFloret(scene, {
+    ...tiltTowardsViewer(tip, tilt),
+    radius,
+    centerRamp: UNDERSIDE_RAMP,
+    outline: PALE_FLORET_OUTLINE,
+  });
+}
 
 /** Adds the inflated, veined sheath around the first `length` pixels of a leaf stalk. */
 export function addLeafSheath(scene: Scene, stalk: Stem, length: number, style: StemStyle): void {

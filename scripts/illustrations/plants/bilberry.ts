@@ -1,14 +1,14 @@
 import { Vector3 } from "three";
 import type { PathInput } from "../geometry/curve";
-import { createDirection, movePoint, offsetPoint, rotateFrame } from "../geometry/frame";
+import { createDirection, offsetPoint, rotateFrame } from "../geometry/frame";
 import { createRandom } from "../geometry/random";
-import { type Attachment, addStalk } from "../organs/attachment";
+import { addStalk } from "../organs/attachment";
 import { BASE_LEAF } from "../organs/blade/presets";
-import { addOvoid } from "../organs/fruit";
+import { type BerrySectionOptions, addBerrySection } from "../organs/fruitSection";
 import { type LeafStyle, addLeaf } from "../organs/leaf";
 import * as palette from "../organs/palette";
 import { type RevolvedStyle, addRevolvedSurface } from "../organs/revolvedSurface";
-import { addSection } from "../organs/section";
+import { addRingedBerry } from "../organs/ringedBerry";
 import { type Stem, type StemStyle, addStem } from "../organs/stem";
 import { createRamp } from "../rendering/color";
 import type { PlantIllustration, Scene } from "../rendering/scene";
@@ -21,7 +21,6 @@ const TWIG: StemStyle = {
   toneOffset: 0.08,
 };
 const FLESH_RAMP = createRamp("#cc90ac #963c64 #681c44 #441232 #280a20");
-const SEED_COUNT = 15;
 const LEAF: LeafStyle = {
   length: 122,
   petioleRatio: 0.09,
@@ -43,18 +42,6 @@ const LEAF: LeafStyle = {
     toneOffset: 0.05,
   },
 };
-const BERRY: RevolvedStyle = {
-  profile: "0,0 0.07,0.28 0.3,0.52 0.56,0.57 0.84,0.46 0.98,0.27",
-  ramp: createRamp("#d4dce8 #8f9cb6 #505a7c #292c46 #141422"),
-  outline: { color: "#15142a", width: 1.2 },
-  gloss: 0.12,
-  toneOffset: 0.06,
-};
-const CALYX_SCAR: RevolvedStyle = {
-  ...BERRY,
-  profile: "0.96,0.28 1.02,0.265 1.02,0.225 0.96,0.2",
-  toneOffset: -0.16,
-};
 const COROLLA: RevolvedStyle = {
   profile: "0,0.05 0.1,0.36 0.42,0.54 0.76,0.4 0.9,0.22 0.97,0.21 1,0.28",
   ramp: createRamp("#fdeee0 #f3c0b4 #dc8488 #a84c5c #682838"),
@@ -65,42 +52,46 @@ const COROLLA: RevolvedStyle = {
   gloss: 0.3,
   toneOffset: -0.08,
 };
-/** Each twig starts at `node` of the main stem; `berryNodes` index the twig's own nodes. */
+const SECTION: BerrySectionOptions = {
+  center: new Vector3(1040, 1070, 0),
+  axis: createDirection(0),
+  radius: 78,
+  isTransverse: true,
+  layers: [
+    { extent: 0.55, ramp: FLESH_RAMP, tone: 0.56 },
+    { extent: 0.93, ramp: FLESH_RAMP, tone: 0.48 },
+    { extent: 1, ramp: palette.BLACK_RAMP, tone: 0.45 },
+  ],
+  seedRings: [
+    { count: 5, extent: 0.22 },
+    { count: 10, extent: 0.42 },
+  ],
+  seedRadius: 3.2,
+  seedElongation: 1.7,
+  seedRamp: palette.BROWN_RAMP,
+};
+/** Each twig starts at `nodeIndex` of the main stem; `berryNodeIndices` index the twig's own nodes. */
 const TWIGS = [
-  { node: 1, path: "430,920 340,880 280,800 196,770 150,700", berryNodes: [2, 4] },
-  { node: 2, path: "630,800 730,776 800,700 900,680 960,606 1030,580", berryNodes: [3, 5] },
-  { node: 3, path: "450,630 366,580 330,486 250,430 226,336 166,270", berryNodes: [2, 4] },
-  { node: 4, path: "660,520 752,470 790,376 876,324 904,230 976,170", berryNodes: [1, 2, 4] },
-  { node: 5, path: "520,400 552,316 502,240 516,166", berryNodes: [1, 2] },
-  { node: 3, path: "490,600,-110 440,500,-160 430,400,-170 370,310,-170 366,220,-170 330,150,-170", berryNodes: [] },
-  { node: 4, path: "640,470,-110 640,370,-160 700,290,-170 704,210,-170 750,146,-170", berryNodes: [] },
-  { node: 1, path: "690,896,-130 860,856,-140 930,816,-140 1020,806,-140", berryNodes: [] },
+  { nodeIndex: 1, path: "430,920 340,880 280,800 196,770 150,700", berryNodeIndices: [2, 4] },
+  { nodeIndex: 2, path: "630,800 730,776 800,700 900,680 960,606 1030,580", berryNodeIndices: [3, 5] },
+  { nodeIndex: 3, path: "450,630 366,580 330,486 250,430 226,336 166,270", berryNodeIndices: [2, 4] },
+  { nodeIndex: 4, path: "660,520 752,470 790,376 876,324 904,230 976,170", berryNodeIndices: [1, 2, 4] },
+  { nodeIndex: 5, path: "520,400 552,316 502,240 516,166", berryNodeIndices: [1, 2] },
+  {
+    nodeIndex: 3,
+    path: "490,600,-110 440,500,-160 430,400,-170 370,310,-170 366,220,-170 330,150,-170",
+    berryNodeIndices: [],
+  },
+  { nodeIndex: 4, path: "640,470,-110 640,370,-160 700,290,-170 704,210,-170 750,146,-170", berryNodeIndices: [] },
+  { nodeIndex: 1, path: "690,896,-130 860,856,-140 930,816,-140 1020,806,-140", berryNodeIndices: [] },
 ];
-
-function addBilberry(scene: Scene, attachment: Attachment, length: number): void {
-  const { origin, axis } = attachment;
-  const center = movePoint(origin, axis, length * 0.96);
-  addRevolvedSurface(scene, { ...BERRY, ...attachment, length });
-  addRevolvedSurface(scene, { ...CALYX_SCAR, ...attachment, length });
-  addOvoid(scene, {
-    center,
-    axis,
-    radius: length * 0.23,
-    elongation: 0.1,
-    ramp: BERRY.ramp,
-    outline: BERRY.outline,
-    hatchOpacity: 0,
-    shadowStrength: 0.3,
-  });
-  addOvoid(scene, { center, axis, radius: length * 0.04, elongation: 2, ramp: palette.GRAY_BARK_RAMP });
-}
 
 function addAxillaryBerry(scene: Scene, start: Vector3, side: number): void {
   const getRandom = createRandom(start);
   const end = offsetPoint(start, side * 26, 26, 44);
   addStalk(scene, { start, end, radii: [2.4, 2.2], arch: 0.22, secondaryRamp: palette.RED_BARK_RAMP });
   const axis = createDirection(180 - side * getRandom(8, 30), getRandom(0.6, 1.1));
-  addBilberry(scene, { origin: end, axis }, getRandom(56, 64));
+  addRingedBerry(scene, { origin: end, axis }, getRandom(56, 64));
 }
 
 function addLeafyTwig(scene: Scene, path: PathInput): Stem {
@@ -114,20 +105,6 @@ function addLeafyTwig(scene: Scene, path: PathInput): Stem {
     addLeaf(scene, { ...LEAF, origin, axis, length: LEAF.length * getRandom(0.95, 1.2) * (1.15 - 0.3 * t) });
   });
   return twig;
-}
-
-function addHalvedBerry(scene: Scene, center: Vector3): void {
-  const layers = [
-    { extent: 0.55, ramp: FLESH_RAMP, tone: 0.56 },
-    { extent: 0.93, ramp: FLESH_RAMP, tone: 0.48 },
-    { extent: 1, ramp: palette.BLACK_RAMP, tone: 0.45 },
-  ];
-  const face = addSection(scene, { center, axis: createDirection(0), radius: 78, layers });
-  for (let index = 0; index < SEED_COUNT; index++) {
-    const position = face.getPoint(index % 3 === 1 ? 0.24 : 0.42, index / SEED_COUNT);
-    const seed = { radius: 3, elongation: 1.7, ramp: palette.BROWN_RAMP, outline: palette.FINE_OUTLINE };
-    addOvoid(scene, { ...seed, center: position, axis: position.clone().sub(center), toneOffset: -0.3 });
-  }
 }
 
 function addFlowerDetail(scene: Scene): void {
@@ -147,15 +124,15 @@ function composeScene(scene: Scene): void {
   const path = "480,1142 506,1010 548,880 530,720 580,600 562,490";
   const bark = { secondaryRamp: palette.BROWN_RAMP, secondaryWeights: [1, 0.3, 0, 0] };
   const stem = addStem(scene, { ...TWIG, ...bark, path, radii: [11, 9, 6.5], cutBase: "solid" });
-  for (const { node, path: twigPath, berryNodes } of TWIGS) {
-    const twig = addLeafyTwig(scene, [stem.getNode(node), twigPath]);
-    for (const index of berryNodes) {
+  for (const { nodeIndex, path: twigPath, berryNodeIndices } of TWIGS) {
+    const twig = addLeafyTwig(scene, [stem.getNode(nodeIndex), twigPath]);
+    for (const index of berryNodeIndices) {
       addAxillaryBerry(scene, twig.getNode(index), Math.sign(twig.getNode(index).x - twig.getNode(index - 1).x));
     }
   }
   addFlowerDetail(scene);
-  addBilberry(scene, { origin: new Vector3(800, 1036, 0), axis: createDirection(160, 1.7) }, 142);
-  addHalvedBerry(scene, new Vector3(1040, 1070, 0));
+  addRingedBerry(scene, { origin: new Vector3(800, 1036, 0), axis: createDirection(160, 1.7) }, 142);
+  addBerrySection(scene, SECTION);
 }
 
 export default { composeScene, thumbnailRegion: { left: 610, top: 240, size: 380 } } satisfies PlantIllustration;

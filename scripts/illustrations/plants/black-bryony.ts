@@ -3,12 +3,12 @@ import { parsePath } from "../geometry/curve";
 import { createDirection } from "../geometry/frame";
 import { type HelixOptions, createHelixPath } from "../geometry/helix";
 import { addStalk, getTipAttachment, tiltTowardsViewer } from "../organs/attachment";
-import { type BerrySectionOptions, addBerrySection } from "../organs/berrySection";
 import { BASE_LEAF, WHITE_PETAL } from "../organs/blade/presets";
 import { PROFILES } from "../organs/blade/profiles";
 import { addCampylodromousBlade } from "../organs/campylodromousBlade";
 import { type FlowerStyle, addFlower } from "../organs/flower";
-import { addBerry, addOvoid } from "../organs/fruit";
+import { addBerry } from "../organs/fruit";
+import { type BerrySectionOptions, addBerrySection } from "../organs/fruitSection";
 import { addRaceme } from "../organs/inflorescence";
 import * as palette from "../organs/palette";
 import { type Stem, addStem } from "../organs/stem";
@@ -35,49 +35,27 @@ const LEAF = {
   toneOffset: 0.2,
 };
 const LEAVES = [
-  { stemFraction: 0.14, petiolePath: "410,920,-10", midrib: "300,910 180,980,10 74,1130,-10", roll: [0, -8, -30] },
-  {
-    stemFraction: 0.34,
-    petiolePath: "700,640,-30",
-    midrib: "850,630,-30 1000,700,-20 1140,860,-40",
-    roll: [0, 10, 30],
-  },
-  { stemFraction: 0.48, petiolePath: "460,490,-20", midrib: "346,450,-20 200,460,-10 52,550,-30", roll: [0, -10, -30] },
-  {
-    stemFraction: 0.72,
-    petiolePath: "750,330,-30",
-    midrib: "880,316,-30 1010,336,-20 1146,420,-40",
-    roll: [10, 16, 40],
-  },
-  {
-    stemFraction: 0.84,
-    petiolePath: "560,216,-30",
-    midrib: "470,180,-60 360,146,-70 230,160,-100",
-    roll: [-10, -20, -40],
-  },
-  { stemFraction: 0.97, petiolePath: "750,140,-30", midrib: "820,124,-50 900,120,-60 1000,90,-80", roll: [10, 30] },
-  { stemFraction: 0.997, petiolePath: "690,122", midrib: "650,96 610,80 556,56", roll: [0, -20] },
+  { t: 0.14, petiolePath: "410,920,-10", midrib: "300,910 180,980,10 74,1130,-10", roll: [0, -8, -30] },
+  { t: 0.34, petiolePath: "700,640,-30", midrib: "850,630,-30 1000,700,-20 1140,860,-40", roll: [0, 10, 30] },
+  { t: 0.48, petiolePath: "460,490,-20", midrib: "346,450,-20 200,460,-10 52,550,-30", roll: [0, -10, -30] },
+  { t: 0.72, petiolePath: "750,330,-30", midrib: "880,316,-30 1010,336,-20 1146,420,-40", roll: [10, 16, 40] },
+  { t: 0.84, petiolePath: "560,216,-30", midrib: "470,180,-60 360,146,-70 230,160,-100", roll: [-10, -20, -40] },
+  { t: 0.97, petiolePath: "750,140,-30", midrib: "820,124,-50 900,120,-60 1000,90,-80", roll: [10, 30] },
+  { t: 0.997, petiolePath: "690,122", midrib: "650,96 610,80 556,56", roll: [0, -20] },
 ];
+const BERRY = { gloss: 1, toneOffset: -0.05, apexScar: { radius: 3, ramp: palette.BROWN_RAMP, toneOffset: 0.3 } };
 const CLUSTERS = [
-  { stemFraction: 0.14, path: "570,990,40 616,1000,50", offsets: "-34,46,40 26,46,70 62,6,0 4,90,-10 66,66,-10" },
+  { t: 0.14, path: "570,990,40 616,1000,50", offsets: "-34,46,40 26,46,70 62,6,0 4,90,-10 66,66,-10" },
+  { t: 0.33, path: "610,796,50 654,806,60", offsets: "-34,44,50 24,40,80 64,0,10 78,62,0 20,100,10 -36,104,0" },
+  { t: 0.47, path: "504,668,40 456,690,60", offsets: "30,44,50 -30,34,80 -66,-4,10 -74,70,0 -6,104,20 -60,134,-30" },
   {
-    stemFraction: 0.33,
-    path: "610,796,50 654,806,60",
-    offsets: "-34,44,50 24,40,80 64,0,10 78,62,0 20,100,10 -36,104,0",
-  },
-  {
-    stemFraction: 0.47,
-    path: "504,668,40 456,690,60",
-    offsets: "30,44,50 -30,34,80 -66,-4,10 -74,70,0 -6,104,20 -60,134,-30",
-  },
-  {
-    stemFraction: 0.72,
+    t: 0.72,
     path: "646,440,30 680,470,60",
     offsets: "-26,44,40 30,36,70 62,-10,0 10,96,0 72,60,-10",
     ramps: [palette.SCARLET_RAMP, palette.ORANGE_RAMP],
   },
   {
-    stemFraction: 0.84,
+    t: 0.84,
     path: "584,306,40 540,316,50",
     offsets: "12,44,30 -38,26,30 -50,-20,-10",
     ramps: [palette.BRIGHT_LEAF_RAMP],
@@ -108,14 +86,12 @@ const SECTION: BerrySectionOptions = {
 };
 
 function addClusters(scene: Scene, vine: Stem): void {
-  for (const { stemFraction, path, offsets, ramps = [palette.SCARLET_RAMP] } of CLUSTERS) {
-    const start = addStem(scene, { path: [vine.getPoint(stemFraction), path], radii: [3.6, 2.8] }).getPoint(1);
+  for (const { t, path, offsets, ramps = [palette.SCARLET_RAMP] } of CLUSTERS) {
+    const start = addStem(scene, { path: [vine.getPoint(t), path], radii: [3.6, 2.8] }).getPoint(1);
     parsePath(offsets).forEach((offset, index) => {
       const pedicel = addStalk(scene, { start, end: offset.multiplyScalar(0.8).add(start), radii: [2.2, 2.6] });
       const ramp = ramps[index % ramps.length];
-      const berry = { ramp, radius: 39 - 12 * stemFraction, gloss: 1, toneOffset: -0.05 };
-      const { apex } = addBerry(scene, { ...getTipAttachment(pedicel), ...berry });
-      addOvoid(scene, { center: apex.origin, radius: 3, ramp: palette.BROWN_RAMP, toneOffset: 0.3 });
+      addBerry(scene, { ...BERRY, ...getTipAttachment(pedicel), ramp, radius: 39 - 12 * t });
     });
   }
 }
@@ -129,8 +105,9 @@ function addFlowerSpike(scene: Scene): void {
     pedicelLengths: [40, 30, 12],
     pedicelRadius: 1.4,
   });
-  for (const tip of tips)
+  for (const tip of tips) {
     addFlower(scene, { ...FLOWER, ...tiltTowardsViewer(tip, 1.6), radius: 30 - 14 * tip.fraction });
+  }
 }
 
 function composeScene(scene: Scene): void {
@@ -142,12 +119,9 @@ function composeScene(scene: Scene): void {
     cutBase: "solid",
   });
   const vine = addStem(scene, { path: createHelixPath(VINE), radii: [8, 7, 6, 4], outline: palette.GREEN_OUTLINE });
-  for (const { stemFraction, petiolePath, ...leaf } of LEAVES) {
+  for (const { t, petiolePath, ...leaf } of LEAVES) {
     addCampylodromousBlade(scene, { ...LEAF, ...leaf });
-    addStem(scene, {
-      path: [vine.getPoint(stemFraction), petiolePath, parsePath(leaf.midrib)[0]],
-      radii: [5, 3.4, 3.4],
-    });
+    addStem(scene, { path: [vine.getPoint(t), petiolePath, parsePath(leaf.midrib)[0]], radii: [5, 3.4, 3.4] });
   }
   addClusters(scene, vine);
   addFlowerSpike(scene);

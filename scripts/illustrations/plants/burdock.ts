@@ -1,30 +1,17 @@
-import { MathUtils, type Vector3 } from "three";
-import { parsePath } from "../geometry/curve";
-import {
-  type Frame,
-  GOLDEN_ANGLE,
-  createDirection,
-  createFrame,
-  getElevatedVector,
-  movePoint,
-} from "../geometry/frame";
-import { type Attachment, getTipAttachment, tiltTowardsViewer } from "../organs/attachment";
+import { createDirection, movePoint } from "../geometry/frame";
 import type { BladeStyle } from "../organs/blade/bladeStyle";
 import { BASE_LEAF } from "../organs/blade/presets";
 import { PROFILES } from "../organs/blade/profiles";
-import { addFloret } from "../organs/flower";
-import { addBerry } from "../organs/fruit";
+import { addBur, addFloretTuft } from "../organs/bur";
 import { addHairs } from "../organs/hairs";
-import { addUmbel } from "../organs/inflorescence";
 import * as palette from "../organs/palette";
-import { type LeafPlacement, addPlacedLeaves } from "../organs/placedLeaves";
-import { type Stem, type StemStyle, addStem } from "../organs/stem";
+import { type LeafPlacement, addStalkedLeaves } from "../organs/stalkedLeaf";
+import { type StemStyle, addStem } from "../organs/stem";
 import { addTaproot } from "../organs/taproot";
-import { type ColorRamp, createRamp } from "../rendering/color";
+import { createRamp } from "../rendering/color";
 import type { PlantIllustration, Scene } from "../rendering/scene";
 
-const FELT_RAMP = createRamp("#e8ecd8 #c0cab0 #9caa92 #748570 #4c5c48");
-const FLORET_RAMP = createRamp("#f8d8ee #dc8cc8 #b452a0 #7e2e74 #481844");
+const TOMENTUM_RAMP = createRamp("#e8ecd8 #c0cab0 #9caa92 #748570 #4c5c48");
 const STALK: StemStyle = {
   grooveCount: 9,
   secondaryRamp: palette.PURPLE_RAMP,
@@ -41,7 +28,7 @@ const LEAF: BladeStyle = {
   cellSize: 22,
   cellRelief: 0.06,
   cellVeinOpacity: 0.22,
-  backRamp: FELT_RAMP,
+  backRamp: TOMENTUM_RAMP,
   undulation: 0.4,
   fold: 0.25,
   toneOffset: 0.14,
@@ -66,53 +53,6 @@ const HEADS = [
   { t: 0.43, degrees: 48, tilt: 0.5, radius: 36 },
 ];
 const PEDUNCLE_LENGTH = 46;
-const BRACT_COUNT = 190;
-const FLORET_COUNT = 34;
-
-function addHookedBracts(scene: Scene, center: Vector3, frame: Frame, radius: number, ramp: ColorRamp): void {
-  const radii = [0.085, 0.032, 0.018, 0.011].map((ratio) => ratio * radius);
-  const bract = {
-    radii,
-    ramp,
-    secondaryRamp: palette.AUTUMN_RAMP,
-    secondaryWeights: [0, 0, 0.7],
-    toneOffset: -0.18,
-    shadowStrength: 0.25,
-    outline: { ...palette.FINE_OUTLINE, width: 0.45 },
-  };
-  for (let index = 0; index < BRACT_COUNT; index++) {
-    const elevation = MathUtils.radToDeg(Math.asin((1.88 * index) / BRACT_COUNT - 0.92));
-    const path = parsePath("0.9,-5 1.3,0 1.6,1 1.66,4 1.56,6").map(({ x, y }) =>
-      movePoint(center, getElevatedVector(frame, index * GOLDEN_ANGLE, elevation + y), x * radius),
-    );
-    if (path[0].z > center.z - radius * 0.4) addStem(scene, { ...bract, path });
-  }
-}
-
-function addBur(scene: Scene, stalk: Stem, radius: number, ramp: ColorRamp): Attachment {
-  const attachment = tiltTowardsViewer(getTipAttachment(stalk), 0.3);
-  const { center, apex } = addBerry(scene, { ...attachment, radius, ramp, outline: palette.FINE_OUTLINE });
-  addHookedBracts(scene, center, createFrame(apex.axis), radius, ramp);
-  return apex;
-}
-
-function addFloretTuft(scene: Scene, { origin, axis }: Attachment, radius: number): void {
-  const outline = { color: "#481844", width: 0.55 };
-  const tuft = { axis, rayCount: FLORET_COUNT, rayLength: radius * 1.55, rayRadius: 2.2, spread: 27 };
-  for (const tip of addUmbel(scene, {
-    ...tuft,
-    origin: movePoint(origin, axis, -0.7 * radius),
-    stalk: { ramp: FLORET_RAMP, outline, toneOffset: -0.2 },
-  })) {
-    addFloret(scene, { ...tip, radius: 5, ramp: FLORET_RAMP, centerRamp: palette.PURPLE_RAMP, outline });
-    addStem(scene, {
-      path: [tip.origin, movePoint(tip.origin, tip.axis, 9)],
-      radii: [1.2, 0.7],
-      ramp: FLORET_RAMP,
-      outline,
-    });
-  }
-}
 
 function addFloweringStem(scene: Scene): void {
   const stem = addStem(scene, {
@@ -123,7 +63,7 @@ function addFloweringStem(scene: Scene): void {
     cutBase: "solid",
   });
   const blade = { ...LEAF, profile: PROFILES.ovate, aspectRatio: 0.68, veinCount: 5, cellSize: 14 };
-  addPlacedLeaves(scene, stem, {
+  addStalkedLeaves(scene, stem, {
     blade,
     placements: STEM_LEAVES,
     petioleRadiusRatios: [0.028, 0.02, 0.01],
@@ -143,7 +83,7 @@ function composeScene(scene: Scene): void {
     lateralCount: 10,
     lateralLength: 90,
   });
-  const leaves = addPlacedLeaves(scene, root, {
+  const leaves = addStalkedLeaves(scene, root, {
     blade: LEAF,
     placements: BASAL_LEAVES,
     petiole: STALK,

@@ -1,11 +1,8 @@
 import { Vector3 } from "three";
-import { createDirection, movePoint } from "../geometry/frame";
+import { createDirection } from "../geometry/frame";
 import { type Attachment, getTipAttachment, tiltTowardsViewer } from "../organs/attachment";
-import type { BladeStyle } from "../organs/blade/bladeStyle";
-import { BASE_LEAF, GREEN_SEPAL, WHITE_PETAL } from "../organs/blade/presets";
-import { PROFILES } from "../organs/blade/profiles";
-import { addStamens, addWhorl } from "../organs/flower";
-import { addOvoid } from "../organs/fruit";
+import { BASE_LEAF } from "../organs/blade/presets";
+import { addCleftFlower } from "../organs/cleftFlower";
 import { type HairRowStyle, addHairRow, createTubeRow } from "../organs/hairRow";
 import { addHairs } from "../organs/hairs";
 import { type LeafStyle, addLeaf } from "../organs/leaf";
@@ -40,15 +37,6 @@ const LEAF: LeafStyle = {
     undulation: 0.07,
     toneOffset: 0.04,
   },
-};
-/** The midrib ends at the base of the cleft, so both lobes extend to four midrib lengths. */
-const CLEFT_PETAL: BladeStyle = {
-  ...WHITE_PETAL,
-  profile: "0,0.14 1.2,0.56 2.7,1.12 3.6,1.2 4,0.82 3.6,0.36 2.3,0.13 1,0",
-  aspectRatio: undefined,
-  veinCount: 0,
-  undulation: 0.05,
-  shadowStrength: 0.3,
 };
 const BUD: RevolvedStyle = {
   profile: "0,0.04 0.14,0.21 0.42,0.27 0.78,0.16 1,0",
@@ -93,22 +81,6 @@ const SHOOTS = [
   { path: "150,1110,4 400,1070,110 540,1044,110", flowers: ["580,1010,160 606,976,180"], buds: [], scale: 0.62 },
 ];
 
-function addStarFlower(scene: Scene, { origin, axis }: Attachment, radius: number): void {
-  const ring = { origin, axis, count: 5, baseRadius: radius * 0.1, jitter: 3 };
-  const calyx = {
-    origin: movePoint(origin, axis, -radius * 0.1),
-    blade: { ...GREEN_SEPAL, profile: PROFILES.elliptic, aspectRatio: 0.4, toneOffset: 0.1 },
-  };
-  addWhorl(scene, { ...ring, ...calyx, length: radius * 0.92, elevations: [4, 0], phase: 0.5 });
-  addWhorl(scene, { ...ring, blade: CLEFT_PETAL, length: radius * 0.21, elevations: [14, 12] });
-  addOvoid(scene, { center: origin, axis, radius: radius * 0.17, outline: palette.FINE_OUTLINE, toneOffset: -0.15 });
-  const anther = { antherRamp: palette.CRIMSON_RAMP, antherRadius: radius * 0.045 };
-  addStamens(scene, { ...ring, ...anther, length: radius * 0.5, elevations: [35, 50], phase: 0.5 });
-  const style = { antherRamp: palette.WHITE_RAMP, antherRadius: radius * 0.024, count: 3, baseRadius: 0 };
-  const ovaryApex = movePoint(origin, axis, radius * 0.17);
-  addStamens(scene, { ...style, origin: ovaryApex, axis, length: radius * 0.16, elevations: [30, 40] });
-}
-
 /** Adds one line of hairs to each internode, on alternate sides. */
 function addHairLines(scene: Scene, { surface, nodeParameters }: Stem, style: HairRowStyle): void {
   nodeParameters.slice(1).forEach((end, index) => {
@@ -127,7 +99,7 @@ function addShoot(scene: Scene, { path, flowers, buds, scale = 1 }: (typeof SHOO
   addHairLines(scene, stem, { count: 70, length: 7, curvature: 0.2 });
   const addPedicel = (points: string): Attachment =>
     getTipAttachment(addStem(scene, { path: [stem.getPoint(1), points], radii: [2.4, 2] }));
-  for (const points of flowers) addStarFlower(scene, tiltTowardsViewer(addPedicel(points), 2.2), 46);
+  for (const points of flowers) addCleftFlower(scene, tiltTowardsViewer(addPedicel(points), 2.2), 46);
   for (const points of buds) {
     addHairs(scene, addRevolvedSurface(scene, { ...BUD, ...addPedicel(points), length: 46 }), {
       count: 110,
@@ -155,7 +127,7 @@ function composeScene(scene: Scene): void {
   });
   for (const shoot of SHOOTS) addShoot(scene, shoot);
   addStemDetail(scene);
-  addStarFlower(scene, { origin: new Vector3(1028, 1024, 20), axis: createDirection(10, 7) }, 128);
+  addCleftFlower(scene, { origin: new Vector3(1028, 1024, 20), axis: createDirection(10, 7) }, 128);
 }
 
 export default { composeScene, thumbnailRegion: { left: 440, top: 52, size: 366 } } satisfies PlantIllustration;

@@ -1,36 +1,24 @@
 import { Vector3 } from "three";
-import { parsePath } from "../geometry/curve";
-import {
-  FULL_TURN,
-  GOLDEN_ANGLE,
-  VIEW_AXIS,
-  createDirection,
-  createFrame,
-  movePoint,
-  rotateFrame,
-  transformPoint,
-} from "../geometry/frame";
+import { parsePoint } from "../geometry/curve";
+import { createDirection, createFrame, movePoint, rotateFrame } from "../geometry/frame";
 import { interpolateValues } from "../geometry/interpolation";
-import { createRandom } from "../geometry/random";
 import { type Attachment, addStalk, getTipAttachment, tiltTowardsViewer } from "../organs/attachment";
 import type { Blade } from "../organs/blade/blade";
 import type { BladeStyle } from "../organs/blade/bladeStyle";
 import { BASE_LEAF, WHITE_PETAL } from "../organs/blade/presets";
 import { PROFILES } from "../organs/blade/profiles";
 import { type FlowerStyle, addFlower } from "../organs/flower";
-import { addOvoid } from "../organs/fruit";
-import { addHairRow, createTubeRow } from "../organs/hairRow";
-import { addLeaf } from "../organs/leaf";
+import { addTwinFruit } from "../organs/fruit";
+import { addHairLattice, addHairRow, createTubeRow } from "../organs/hairRow";
+import { addLeaf, addLeafWhorl } from "../organs/leaf";
 import * as palette from "../organs/palette";
 import { addStem } from "../organs/stem";
 import { addStemSegment } from "../organs/stemSegment";
 import type { PlantIllustration, Scene } from "../rendering/scene";
 
-/** Evenly spaced from base to tip; the marginal hooks follow the same values as the outline. */
-const HALF_WIDTHS = [0.014, 0.026, 0.044, 0.064, 0.08, 0.09, 0.087, 0.062, 0];
 const BLADE: BladeStyle = {
   ...BASE_LEAF,
-  profile: HALF_WIDTHS.map((halfWidth, index) => `${index / (HALF_WIDTHS.length - 1)},${halfWidth}`).join(" "),
+  profile: "0,0.014 0.125,0.026 0.25,0.044 0.375,0.064 0.5,0.08 0.625,0.09 0.75,0.087 0.875,0.062 1,0",
   veinCount: 0,
   cellSize: 6,
   ramp: palette.BRIGHT_LEAF_RAMP,
@@ -49,7 +37,7 @@ const FLOWER: FlowerStyle = {
 };
 const STAMENS = { count: 4, lengthRatio: 0.3, antherRatio: 0.06, antherRamp: palette.YELLOW_RAMP };
 const STEM_CORNERS = [0.25, 0.5, 0.75];
-const FRUIT_HOOK_COUNT = 130;
+const FRUIT = { outline: palette.GREEN_OUTLINE, secondaryRamp: palette.PURPLE_RAMP, secondaryWeights: [0, 0.1, 0.4] };
 const WHORL_SIZES = [8, 7, 8, 6];
 const SHOOTS = [
   {
@@ -76,50 +64,20 @@ const SHOOTS = [
 ];
 
 function addLeafBristles(scene: Scene, blade: Blade): void {
+  const hooks = { count: Math.round(blade.length / 9), length: 3.6, curvature: 1 };
   for (const sign of [-1, 1]) {
-    const getBasePoint = (t: number): Vector3 => {
-      const halfWidth = interpolateValues(HALF_WIDTHS, t) * blade.length;
-      return transformPoint(blade.getPoint(t), blade.getFrame(t), 0, sign * halfWidth, 2);
-    };
-    addHairRow(
-      scene,
-      { getBasePoint, getInnerPoint: blade.getPoint },
-      { count: Math.round(blade.length / 9), length: 3.6, curvature: 1 },
-    );
+    addHairRow(scene, { getBasePoint: (t) => blade.getMarginPoint(t, sign), getInnerPoint: blade.getPoint }, hooks);
   }
   addStem(scene, { path: [blade.getPoint(0.98), blade.getPoint(1.07)], radii: [1.1, 0.2] });
 }
 
-function addLeafWhorl(scene: Scene, { origin, axis }: Attachment, count: number, length: number): void {
-  const getRandom = createRandom(origin);
-  const normal = movePoint(axis, VIEW_AXIS, getRandom(1.1, 1.6)).normalize();
-  const frame = createFrame(axis.clone().projectOnPlane(normal), normal);
-  const elevation = 0.1 + (40 / length) ** 2;
-  for (let index = 0; index < count; index++) {
-    const radial = rotateFrame(frame, ((index + 0.5) * 360) / count + getRandom(-8, 8)).forward;
-    const leaf = { blade: BLADE, length: length * getRandom(0.88, 1.05), twist: 16, droop: 0.1 };
-    addLeafBristles(scene, addLeaf(scene, { ...leaf, origin, normal, axis: movePoint(radial, axis, elevation) }));
-  }
+function addHookedFruit(scene: Scene, attachment: Attachment, radius: number, hookRadius?: number): void {
+  const hooks = { count: 130, length: 3 + radius * 0.2, curvature: 0.6, radius: hookRadius };
+  const lobes = addTwinFruit(scene, { ...FRUIT, ...attachment, radius, offset: [0.5, 0.9] });
+  for (const lobe of lobes) addHairLattice(scene, lobe, hooks);
 }
 
-function addTwinFruit(scene: Scene, { origin, axis }: Attachment, radius: number, hookRadius?: number): void {
-  const style = { outline: palette.GREEN_OUTLINE, secondaryRamp: palette.PURPLE_RAMP, secondaryWeights: [0, 0.1, 0.4] };
-  for (const sign of [-1, 1]) {
-    const center = transformPoint(origin, createFrame(axis), radius * 0.5, sign * radius * 0.9, sign * 2);
-    const { surface } = addOvoid(scene, { ...style, center, axis, radius });
-    for (let index = 0; index < FRUIT_HOOK_COUNT; index++) {
-      // One-hook rows on a Fibonacci lattice cover the sphere evenly.
-      const u = Math.acos(1 - (2 * index + 1) / FRUIT_HOOK_COUNT) / Math.PI;
-      const row = {
-        ...createTubeRow(surface, (index * GOLDEN_ANGLE) / FULL_TURN, u, u + 0.01),
-        getInnerPoint: (): Vector3 => center,
-      };
-      addHairRow(scene, row, { count: 1, length: 3 + radius * 0.2, curvature: 0.6, radius: hookRadius });
-    }
-  }
-}
-
-function addCyme(scene: Scene, start: Vector3, end: Vector3, hasFruit: boolean): void {
+function addAxillaryCyme(scene: Scene, start: Vector3, end: Vector3, hasFruit: boolean): void {
   const frame = createFrame(addStalk(scene, { start, end, radii: [2.8, 2.2], arch: -0.05 }).getFrame(1).forward);
   for (const sign of [-1, 1]) {
     addLeaf(scene, { blade: BLADE, origin: end, axis: rotateFrame(frame, sign * 95).forward, length: 52 });
@@ -127,7 +85,7 @@ function addCyme(scene: Scene, start: Vector3, end: Vector3, hasFruit: boolean):
   for (const degrees of hasFruit ? [-44, 36] : [-46, 0, 42]) {
     const tip = movePoint(end, rotateFrame(frame, degrees).forward, (hasFruit ? 66 : 50) + degrees * 0.2);
     const attachment = getTipAttachment(addStem(scene, { path: [end, tip], radii: [1.9, 1.6] }));
-    if (hasFruit) addTwinFruit(scene, attachment, 15);
+    if (hasFruit) addHookedFruit(scene, attachment, 15);
     else addFlower(scene, { ...FLOWER, ...tiltTowardsViewer(attachment, 2), radius: 15 });
   }
 }
@@ -146,17 +104,21 @@ function addShoot(scene: Scene, { path, leafLengths, cymes }: (typeof SHOOTS)[nu
   }
   stem.nodeParameters.slice(1).forEach((t, index) => {
     const attachment = { origin: stem.getPoint(t), axis: stem.getFrame(t).forward };
-    addLeafWhorl(scene, attachment, WHORL_SIZES[index % WHORL_SIZES.length], interpolateValues(leafLengths, t));
+    const leaf = { blade: BLADE, length: interpolateValues(leafLengths, t), twist: 16, droop: 0.1 };
+    const blades = addLeafWhorl(scene, attachment, leaf, WHORL_SIZES[index % WHORL_SIZES.length]);
+    for (const blade of blades) addLeafBristles(scene, blade);
   });
-  for (const { nodeIndex, end, hasFruit } of cymes)
-    addCyme(scene, stem.getNode(nodeIndex), parsePath(end)[0], hasFruit);
+  for (const { nodeIndex, end, hasFruit } of cymes) {
+    addAxillaryCyme(scene, stem.getNode(nodeIndex), parsePoint(end), hasFruit);
+  }
 }
 
 function addDetails(scene: Scene): void {
   const segment = { origin: new Vector3(560, 1114, 0), axis: createDirection(70, 0.7), length: 190, radius: 30 };
   const { surface } = addStemSegment(scene, { ...segment, crossSection: "square" });
-  for (const v of STEM_CORNERS)
+  for (const v of STEM_CORNERS) {
     addHairRow(scene, createTubeRow(surface, v), { count: 7, length: 13, curvature: 1.1, radius: 3.6 });
+  }
   addFlower(scene, {
     ...FLOWER,
     stamens: STAMENS,
@@ -164,12 +126,8 @@ function addDetails(scene: Scene): void {
     axis: createDirection(0, 5),
     radius: 62,
   });
-  addTwinFruit(
-    scene,
-    getTipAttachment(addStem(scene, { path: "1020,1150 1032,1090 1036,1024", radii: [5, 6] })),
-    52,
-    2,
-  );
+  const pedicel = addStem(scene, { path: "1020,1150 1032,1090 1036,1024", radii: [5, 6] });
+  addHookedFruit(scene, getTipAttachment(pedicel), 52, 2);
 }
 
 function composeScene(scene: Scene): void {

@@ -5,9 +5,9 @@ import { addBlade } from "../organs/blade/blade";
 import type { BladeStyle } from "../organs/blade/bladeStyle";
 import { BASE_LEAF } from "../organs/blade/presets";
 import * as palette from "../organs/palette";
-import { type LeafPlacement, addPlacedLeaves } from "../organs/placedLeaves";
 import { type RevolvedStyle, addRevolvedSurface } from "../organs/revolvedSurface";
 import { addRoots } from "../organs/roots";
+import { type LeafPlacement, addStalkedLeaves } from "../organs/stalkedLeaf";
 import { type StemStyle, addStem } from "../organs/stem";
 import { addTaproot } from "../organs/taproot";
 import { RUST_RAMP, addFruitWhorls, addWingedFruit } from "../organs/wingedFruit";
@@ -114,7 +114,7 @@ function composeScene(scene: Scene): void {
     lateralLength: 70,
   });
   addRoots(scene, { origin: rootstock.getPoint(0.25), count: 8, length: 56, spread: 8, ramp: palette.BROWN_RAMP });
-  addPlacedLeaves(scene, rootstock, {
+  addStalkedLeaves(scene, rootstock, {
     blade: LEAF,
     placements: BASAL_LEAVES,
     petiole: STALK,

@@ -6,14 +6,13 @@ import { getTipAttachment, tiltTowardsViewer } from "../organs/attachment";
 import type { BladeStyle } from "../organs/blade/bladeStyle";
 import { BASE_LEAF, GREEN_SEPAL } from "../organs/blade/presets";
 import { addPinnateLeaf } from "../organs/compoundLeaf";
-import { addFloret } from "../organs/flower";
 import { addOvoid } from "../organs/fruit";
 import { type UmbelStyle, addCompoundUmbel } from "../organs/inflorescence";
 import * as palette from "../organs/palette";
 import { addRoots } from "../organs/roots";
 import { addChamberedRootstock } from "../organs/rootstock";
 import { type Stem, type StemStyle, addStem } from "../organs/stem";
-import { PALE_FLORET_OUTLINE, addLeafSheath, addSchizocarp } from "../organs/umbellifer";
+import { addLeafSheath, addSchizocarp, addUmbelFloret } from "../organs/umbellifer";
 import { createRamp } from "../rendering/color";
 import type { PlantIllustration, Scene } from "../rendering/scene";
 
@@ -38,10 +37,19 @@ const BRACTEOLES: UmbelStyle["bracts"] = {
   length: 24,
   elevations: [0, -25],
 };
-/** Stalk fraction, length as a fraction of the stalk, and segment pairs of each pair of pinnae. */
 const PINNAE = [
-  [0.36, 0.27, 2],
-  [0.68, 0.13, 1],
+  { t: 0.36, lengthRatio: 0.27, pairCount: 2 },
+  { t: 0.68, lengthRatio: 0.13, pairCount: 1 },
+];
+const ROOT_TIERS = [
+  { y: 125, spread: 74 },
+  { y: 175, spread: 66 },
+  { y: 220, spread: 40 },
+];
+const SAP_DROPS = [
+  { u: 0.42, v: 0.88, radius: 4 },
+  { u: 0.66, v: 0.11, radius: 4.6 },
+  { u: 0.74, v: 0.87, radius: 3.4 },
 ];
 const SAP_DROP = { elongation: 1.5, ramp: palette.YELLOW_RAMP, gloss: 0.7, outline: { color: "#8a6414", width: 0.6 } };
 
@@ -56,18 +64,13 @@ function addCowbaneLeaf(scene: Scene, path: PathInput, radius: number, length: n
     stalk: { ...STEM, grooveCount: 0, radii: [radius, radius * 0.65, 1.6] },
   });
   addLeafSheath(scene, stalk, radius * 14, { ...STEM, secondaryRamp: SHEATH_RAMP });
-  for (const [t, lengthRatio, pairCount] of PINNAE) {
+  for (const { t, lengthRatio, pairCount } of PINNAE) {
+    const origin = stalk.getPoint(t);
     for (const sign of [-1, 1]) {
       const frame = rotateFrame(stalk.getFrame(t), sign * (40 + 18 * pairCount));
       const pinnaLength = stalk.length * lengthRatio;
       const pinnaPath = sampleRange(2, (u) =>
-        transformPoint(
-          stalk.getPoint(t),
-          frame,
-          u * pinnaLength,
-          -sign * u * u * pinnaLength * 0.12,
-          u * 12 * pairCount,
-        ),
+        transformPoint(origin, frame, u * pinnaLength, -sign * u * u * pinnaLength * 0.12, u * 12 * pairCount),
       );
       addPinnateLeaf(scene, {
         ...division,
@@ -86,13 +89,7 @@ function addFlowerHead(scene: Scene, peduncle: Stem, rayLength: number, rayCount
     { rayCount: 20, rayLength: 30, rayRadius: 0.55, spread: 78, bracts: BRACTEOLES },
   ];
   const tips = addCompoundUmbel(scene, { ...tiltTowardsViewer(getTipAttachment(peduncle), 0.08), levels });
-  for (const tip of tips)
-    addFloret(scene, {
-      ...tiltTowardsViewer(tip, 1.2),
-      radius: 9,
-      centerRamp: palette.UNDERSIDE_RAMP,
-      outline: PALE_FLORET_OUTLINE,
-    });
+  for (const tip of tips) addUmbelFloret(scene, tip, 9, 1.2);
 }
 
 /** Adds the rootstock in longitudinal section, with its air chambers and drops of sap. */
@@ -103,18 +100,10 @@ function addRootstock(scene: Scene, origin: Vector3): void {
     halfWidths: [62, 70, 84, 82, 66],
     chamberCount: 8,
   });
-  for (const [u, v, radius] of [
-    [0.42, 0.88, 4],
-    [0.66, 0.11, 4.6],
-    [0.74, 0.87, 3.4],
-  ]) {
+  for (const { u, v, radius } of SAP_DROPS) {
     addOvoid(scene, { ...SAP_DROP, center: section.getPoint(u, v), radius });
   }
-  for (const [y, spread] of [
-    [125, 74],
-    [175, 66],
-    [220, 40],
-  ]) {
+  for (const { y, spread } of ROOT_TIERS) {
     addRoots(scene, { origin: offsetPoint(origin, 0, y, -60), count: 10, length: 92, spread, radius: 4 });
   }
 }

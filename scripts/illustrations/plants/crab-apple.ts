@@ -1,15 +1,15 @@
 import { Vector3 } from "three";
-import { parsePath } from "../geometry/curve";
-import { VIEW_AXIS, createDirection, movePoint, offsetPoint } from "../geometry/frame";
+import { parsePath, parsePoint } from "../geometry/curve";
+import { createDirection, movePoint } from "../geometry/frame";
 import { createRandom } from "../geometry/random";
 import { addStalk, getTipAttachment, tiltTowardsViewer } from "../organs/attachment";
 import { BASE_LEAF, DRY_SEPAL, WHITE_PETAL } from "../organs/blade/presets";
 import { type FlowerStyle, addFlower, addWhorl } from "../organs/flower";
 import { addBerry, addOvoid } from "../organs/fruit";
+import { addPomeSection } from "../organs/fruitSection";
 import { type LeafStyle, addLeaf } from "../organs/leaf";
 import * as palette from "../organs/palette";
 import { type RevolvedStyle, addRevolvedSurface } from "../organs/revolvedSurface";
-import { addSection } from "../organs/section";
 import { type StemStyle, addStem } from "../organs/stem";
 import { createRamp } from "../rendering/color";
 import type { PlantIllustration, Scene } from "../rendering/scene";
@@ -26,7 +26,6 @@ const SKIN_RAMP = createRamp("#fbf7c0 #e2e07c #b9c04e #7f8f34 #4a5622");
 const FLUSH_RAMP = createRamp("#fbe8b0 #f0b868 #d8783e #a2482c #5e2a1c");
 const PINK_RAMP = createRamp("#fff4f4 #f9d2dc #eb9ab4 #c55c84 #843454");
 const BARK: StemStyle = { ramp: palette.GRAY_BARK_RAMP, secondaryRamp: palette.BROWN_RAMP, roughness: 0.12 };
-const CARPEL_COUNT = 5;
 const LEAF: LeafStyle = {
   length: 190,
   petioleRatio: 0.36,
@@ -64,10 +63,10 @@ const BLOSSOM: FlowerStyle = {
   centerRatio: 0.1,
   styleCount: 5,
 };
-const SPURS: { node: number; end: string; leafAngles: number[]; apples?: ApplePlacement[] }[] = [
-  { node: 1, end: "1008,232", leafAngles: [164, 204] },
+const SPURS: { nodeIndex: number; end: string; leafAngles: number[]; apples?: ApplePlacement[] }[] = [
+  { nodeIndex: 1, end: "1008,232", leafAngles: [164, 204] },
   {
-    node: 2,
+    nodeIndex: 2,
     end: "856,300,20",
     leafAngles: [238],
     apples: [
@@ -75,9 +74,9 @@ const SPURS: { node: number; end: string; leafAngles: number[]; apples?: ApplePl
       { center: "790,520,130", degrees: 194, tilt: -0.45, isFlushed: true },
     ],
   },
-  { node: 3, end: "700,206", leafAngles: [58, 304] },
+  { nodeIndex: 3, end: "700,206", leafAngles: [58, 304] },
   {
-    node: 4,
+    nodeIndex: 4,
     end: "548,392,20",
     leafAngles: [140, 232],
     apples: [
@@ -85,12 +84,12 @@ const SPURS: { node: number; end: string; leafAngles: number[]; apples?: ApplePl
       { center: "440,640,100", degrees: 204, tilt: 0.45 },
     ],
   },
-  { node: 5, end: "404,312", leafAngles: [290, 338, 18] },
-  { node: 6, end: "290,410", leafAngles: [268, 226, 188] },
+  { nodeIndex: 5, end: "404,312", leafAngles: [290, 338, 18] },
+  { nodeIndex: 6, end: "290,410", leafAngles: [268, 226, 188] },
 ];
 
 function addApple(scene: Scene, start: Vector3, placement: ApplePlacement): void {
-  const [center] = parsePath(placement.center);
+  const center = parsePoint(placement.center);
   const axis = createDirection(placement.degrees, placement.tilt);
   const length = createRandom(center)(150, 166);
   const origin = movePoint(center, axis, -length / 2);
@@ -126,30 +125,13 @@ function addBlossomCluster(scene: Scene): void {
   }
 }
 
-function addCrossSection(scene: Scene, center: Vector3): void {
-  const layers = [
-    { extent: 0.58, ramp: palette.IVORY_RAMP, tone: 0.26 },
-    { extent: 0.95, ramp: createRamp("#fffdec #f3f0c4 #d8d898"), tone: 0.4 },
-    { extent: 1, ramp: SKIN_RAMP, tone: 0.55 },
-  ];
-  addSection(scene, { center, axis: createDirection(0), radius: 146, elongation: 0.97, layers });
-  const chamberLayers = [{ extent: 1, ramp: palette.AUTUMN_RAMP, tone: 0.4 }];
-  for (let index = 0; index < CARPEL_COUNT; index++) {
-    const axis = createDirection(8 + (index * 360) / CARPEL_COUNT);
-    const chamber = { center: movePoint(offsetPoint(center, 0, 0, 2), axis, 38), axis, elongation: 2 };
-    addSection(scene, { ...chamber, radius: 17, radiusScales: [0.5, 1, 0.3], layers: chamberLayers });
-    const pip = { radius: 10, radiusScales: [0.45, 1, 1], ramp: palette.RED_BARK_RAMP, toneOffset: 0.2, gloss: 0.5 };
-    addOvoid(scene, { ...chamber, ...pip, center: movePoint(chamber.center, VIEW_AXIS, 2) });
-  }
-}
-
 function composeScene(scene: Scene): void {
   const path = "1136,120 1000,188 852,244 708,268 556,338 420,356 316,396";
   const branch = addStem(scene, { ...BARK, path, radii: [17, 14, 11, 7], hasNodes: true, cutBase: "solid" });
-  for (const { node, end, leafAngles, apples = [] } of SPURS) {
+  for (const { nodeIndex, end, leafAngles, apples = [] } of SPURS) {
     const spur = addStem(scene, {
       ...BARK,
-      path: [branch.getNode(node), end],
+      path: [branch.getNode(nodeIndex), end],
       radii: [9, 7, 9, 7, 9, 7],
       hasRoundedTip: true,
     });
@@ -157,7 +139,7 @@ function composeScene(scene: Scene): void {
     for (const apple of apples) addApple(scene, spur.getPoint(0.9), apple);
   }
   addBlossomCluster(scene);
-  addCrossSection(scene, new Vector3(900, 990, 0));
+  addPomeSection(scene, new Vector3(900, 990, 0), SKIN_RAMP);
 }
 
 export default { composeScene, thumbnailRegion: { left: 670, top: 235, size: 450 } } satisfies PlantIllustration;

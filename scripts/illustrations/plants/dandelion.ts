@@ -1,23 +1,23 @@
-import { MathUtils, Vector3 } from "three";
+import { Vector3 } from "three";
 import { createDirection, movePoint, offsetPoint } from "../geometry/frame";
 import { sampleRange } from "../geometry/interpolation";
 import { type Attachment, getTipAttachment, tiltTowardsViewer } from "../organs/attachment";
 import { addBlade } from "../organs/blade/blade";
 import type { BladeStyle } from "../organs/blade/bladeStyle";
-import { BASE_LEAF, GREEN_SEPAL, WHITE_PETAL } from "../organs/blade/presets";
+import { BASE_LEAF, GREEN_SEPAL } from "../organs/blade/presets";
 import { addWhorl } from "../organs/flower";
 import { addOvoid } from "../organs/fruit";
+import { addLigulateBud, addLigulateHead } from "../organs/ligulateHead";
 import * as palette from "../organs/palette";
 import { ACHENE, addPappus, addSeedHead } from "../organs/pappus";
-import type { LeafPlacement } from "../organs/placedLeaves";
 import { addRevolvedSurface } from "../organs/revolvedSurface";
+import type { LeafPlacement } from "../organs/stalkedLeaf";
 import { addStem } from "../organs/stem";
 import { addTaproot } from "../organs/taproot";
 import { createRamp } from "../rendering/color";
 import type { PlantIllustration, Scene } from "../rendering/scene";
 
 const FLUSH_RAMP = createRamp("#f6e2cc #dcab98 #b5736c #7e4648 #48262a");
-const GOLD_RAMP = createRamp("#fff7a8 #fde040 #f4bc1c #cf8a12 #8a5410");
 const RUNCINATE_PROFILE = [
   "0,0.014 0.11,0.02! 0.1,0.05! 0.16,0.03 0.22,0.024! 0.195,0.088*! 0.27,0.056 0.35,0.026!",
   "0.345,0.07 0.31,0.13*! 0.39,0.094 0.44,0.054! 0.452,0.072! 0.48,0.04 0.52,0.03!",
@@ -56,43 +56,12 @@ const SCAPE = {
   toneOffset: -0.08,
   outline: palette.GREEN_OUTLINE,
 };
-const LIGULE: BladeStyle = {
-  ...WHITE_PETAL,
-  profile: "0,0.4 0.5,0.9 0.85,1 0.99,0.85! 0.965,0.62! 1,0.42! 0.97,0.2! 1,0",
-  veinCount: 1,
-  ramp: GOLD_RAMP,
-  backRamp: createRamp("#fff7a8 #fde65c #f6d030 #dcae20 #a88420"),
-  outline: { color: "#8a5c12", width: 0.75 },
-  toneOffset: 0,
-  shadowStrength: 0.4,
-};
 const BRACT: BladeStyle = { ...GREEN_SEPAL, aspectRatio: 0.22, ramp: palette.COOL_LEAF_RAMP, toneOffset: 0.14 };
-const INVOLUCRE = { ramp: palette.COOL_LEAF_RAMP, ribs: { count: 14, depth: 0.06 }, outline: palette.GREEN_OUTLINE };
-const LIGULE_COUNTS = [38, 34, 29, 24, 18, 12];
 
 function addScape(scene: Scene, path: string, tilt: number): Attachment {
   const tip = tiltTowardsViewer(getTipAttachment(addStem(scene, { ...SCAPE, path })), tilt);
   addWhorl(scene, { ...tip, blade: BRACT, count: 12, length: 48, baseRadius: 12, elevations: [-12, -75], jitter: 12 });
   return tip;
-}
-
-function addFlowerHead(scene: Scene, { origin, axis }: Attachment, radius: number, elevation: number): void {
-  addRevolvedSurface(scene, { ...INVOLUCRE, origin, axis, length: 48, profile: "0,0.14 0.15,0.44 0.6,0.5 1,0.62" });
-  LIGULE_COUNTS.forEach((count, index) => {
-    const fraction = index / LIGULE_COUNTS.length;
-    const baseElevation = MathUtils.lerp(elevation, 72, fraction);
-    addWhorl(scene, {
-      origin: movePoint(origin, axis, 46 + 3 * index),
-      axis,
-      count,
-      blade: { ...LIGULE, aspectRatio: 0.15 + 0.1 * fraction, toneOffset: 0.2 * fraction - 0.04 },
-      length: radius * (1 - 0.85 * fraction),
-      baseRadius: 26 * (1 - fraction) - 2,
-      elevations: [baseElevation, baseElevation - 20],
-      phase: index * 0.37,
-      jitter: 6,
-    });
-  });
 }
 
 function addDetails(scene: Scene): void {
@@ -143,18 +112,10 @@ function composeScene(scene: Scene): void {
       shadowStrength: 0.3,
     });
   }
-  addFlowerHead(scene, addScape(scene, "586,900,10 530,660,50 450,420,70 350,262,80", 1.3), 128, 14);
-  addFlowerHead(scene, addScape(scene, "596,900,10 740,660,70 920,500,70 1000,360,70", 0.42), 104, 30);
+  addLigulateHead(scene, addScape(scene, "586,900,10 530,660,50 450,420,70 350,262,80", 1.3), 128, 14);
+  addLigulateHead(scene, addScape(scene, "596,900,10 740,660,70 920,500,70 1000,360,70", 0.42), 104, 30);
   addSeedHead(scene, offsetPoint(addScape(scene, "592,900,6 628,620,20 660,380,20 708,194,20", 0).origin, 3, -12));
-  const bud = addScape(scene, "590,902,20 592,780,80 618,650,110", 0);
-  addRevolvedSurface(scene, {
-    ...INVOLUCRE,
-    ...bud,
-    length: 72,
-    profile: "0,0.1 0.16,0.29 0.5,0.28 0.88,0.17 1,0",
-    secondaryRamp: GOLD_RAMP,
-    secondaryWeights: [0, 0, 0, 0.1, 1],
-  });
+  addLigulateBud(scene, addScape(scene, "590,902,20 592,780,80 618,650,110", 0));
   addDetails(scene);
 }
 

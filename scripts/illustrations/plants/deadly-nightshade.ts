@@ -1,14 +1,14 @@
 import { Vector3 } from "three";
 import { createDirection } from "../geometry/frame";
 import { getTipAttachment, tiltTowardsViewer } from "../organs/attachment";
-import { type BerrySectionOptions, addBerrySection } from "../organs/berrySection";
-import { addBlade } from "../organs/blade/blade";
 import type { BladeStyle } from "../organs/blade/bladeStyle";
 import { BASE_LEAF, GREEN_SEPAL } from "../organs/blade/presets";
 import { addStamens, addWhorl } from "../organs/flower";
 import { addBerry } from "../organs/fruit";
+import { type BerrySectionOptions, addBerrySection } from "../organs/fruitSection";
 import * as palette from "../organs/palette";
 import { type RevolvedStyle, addRevolvedSurface } from "../organs/revolvedSurface";
+import { addStalkedLeaves } from "../organs/stalkedLeaf";
 import { type Stem, type StemOptions, addStem } from "../organs/stem";
 import { createRamp } from "../rendering/color";
 import type { PlantIllustration, Scene } from "../rendering/scene";
@@ -107,7 +107,7 @@ function addFruit(scene: Scene, pedicel: Stem, radius: number): void {
   addBerry(scene, { ...attachment, radius, ramp: palette.BLACK_RAMP, elongation: 0.86, gloss: 1.1, toneOffset: 0.08 });
 }
 
-function addBell(scene: Scene, pedicel: Stem, length: number): void {
+function addBellFlower(scene: Scene, pedicel: Stem, length: number): void {
   const attachment = tiltTowardsViewer(getTipAttachment(pedicel), 0.5);
   const ring = { ...attachment, count: 5, baseRadius: 5 };
   addRevolvedSurface(scene, { ...COROLLA, ...attachment, length });
@@ -125,15 +125,8 @@ function composeScene(scene: Scene): void {
   const stem = addStem(scene, STEM);
   const addPedicel = (nodeIndex: number, path: string): Stem =>
     addStem(scene, { path: [stem.getNode(nodeIndex), path], radii: [4.4, 4, 5.6] });
-  for (const { nodeIndex, ...leaf } of LEAVES) {
-    const blade = addBlade(scene, { ...LEAF, ...leaf });
-    const radius = 1 + blade.length / 100;
-    addStem(scene, {
-      path: [stem.getNode(nodeIndex), blade.getPoint(0), blade.getPoint(0.08)],
-      radii: [radius * 1.2, radius, radius / 3],
-    });
-  }
-  for (const { nodeIndex, path, length } of FLOWERS) addBell(scene, addPedicel(nodeIndex, path), length);
+  addStalkedLeaves(scene, stem, { blade: LEAF, placements: LEAVES, petioleRadiusRatios: [0.016, 0.012] });
+  for (const { nodeIndex, path, length } of FLOWERS) addBellFlower(scene, addPedicel(nodeIndex, path), length);
   for (const { nodeIndex, path, radius } of BERRIES) addFruit(scene, addPedicel(nodeIndex, path), radius);
   addBerrySection(scene, SECTION);
 }

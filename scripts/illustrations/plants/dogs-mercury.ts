@@ -8,11 +8,11 @@ import { BASE_LEAF, GREEN_SEPAL } from "../organs/blade/presets";
 import { PROFILES } from "../organs/blade/profiles";
 import { type ClusteredSpikeStyle, addSpikeClusters } from "../organs/clusteredSpike";
 import { type FlowerStyle, addFlower, addWhorl } from "../organs/flower";
-import { addOvoid } from "../organs/fruit";
-import { addHairs } from "../organs/hairs";
+import { addTwinFruit } from "../organs/fruit";
+import { addHairs, addHairyStem } from "../organs/hairs";
 import * as palette from "../organs/palette";
-import { type LeafPlacement, addPlacedLeaves } from "../organs/placedLeaves";
 import { addRoots } from "../organs/roots";
+import { type LeafPlacement, addStalkedLeaves } from "../organs/stalkedLeaf";
 import { type Stem, type StemStyle, addStem } from "../organs/stem";
 import { createRamp } from "../rendering/color";
 import type { PlantIllustration, Scene } from "../rendering/scene";
@@ -23,6 +23,10 @@ const STEM: StemStyle = {
   secondaryWeights: [0.9, 0.15, 0, 0],
   outline: palette.GREEN_OUTLINE,
 };
+const STEM_HAIRS = [
+  { density: 4, length: 6.5, color: "#566446", width: 0.7 },
+  { density: 1, length: 7, color: "#fafbf0", width: 1, opacity: 0.9 },
+];
 const LEAF: BladeStyle = {
   ...BASE_LEAF,
   profile: "0,0 0.07,0.42 0.22,0.86 0.42,1 0.68,0.76 0.88,0.3 1,0",
@@ -86,6 +90,7 @@ const RHIZOME_PATHS = [
   "650,1126,20 714,1096,20 790,1084,20 900,1094,20 990,1076,20",
 ];
 const SEPAL: BladeStyle = { ...GREEN_SEPAL, profile: PROFILES.ovate, aspectRatio: 0.84, fold: 0, arch: -0.3 };
+const FRUIT = { elongation: 1.08, ramp: palette.BRIGHT_LEAF_RAMP, toneOffset: -0.12, outline: palette.FINE_OUTLINE };
 const MALE_FLOWER: FlowerStyle = {
   petal: SEPAL,
   petalCount: 3,
@@ -100,35 +105,24 @@ const SPIKE_FLOWER: FlowerStyle = {
 };
 
 function addShoot(scene: Scene, path: string, radii: number[], placements: LeafPlacement[]): Stem {
-  const stem = addStem(scene, { ...STEM, path, radii });
-  addHairs(scene, stem, { count: stem.length * 4, length: 6.5, color: "#566446", width: 0.7 });
-  addHairs(scene, stem, { count: stem.length, length: 7, color: "#fafbf0", width: 1, opacity: 0.9 });
-  addPlacedLeaves(scene, stem, { blade: LEAF, placements, petioleRadiusRatios: [0.016, 0.012] });
+  const stem = addHairyStem(scene, { ...STEM, path, radii }, STEM_HAIRS);
+  addStalkedLeaves(scene, stem, { blade: LEAF, placements, petioleRadiusRatios: [0.016, 0.012] });
   addRoots(scene, { origin: stem.getNode(0), count: 8, length: 62, spread: 16, ramp: palette.BROWN_RAMP, radius: 2.4 });
   return stem;
 }
 
 function addBilobedFruit(scene: Scene, path: PathInput, radius: number): void {
-  const stalk = addStem(scene, { path, radii: [1.4 + radius * 0.06] });
-  const { origin, axis } = getTipAttachment(stalk);
-  const frame = createFrame(axis);
-  addWhorl(scene, { origin, axis, blade: SEPAL, count: 3, length: radius * 0.8, baseRadius: 2, elevations: [-25, 0] });
-  for (const sign of [-1, 1]) {
-    const center = transformPoint(origin, frame, radius * 0.8, sign * radius * 0.72, 0);
-    const lobe = addOvoid(scene, {
-      center,
-      axis,
-      radius,
-      elongation: 1.08,
-      ramp: palette.BRIGHT_LEAF_RAMP,
-      toneOffset: -0.12,
-      outline: palette.FINE_OUTLINE,
-    });
+  const tip = getTipAttachment(addStem(scene, { path, radii: [1.4 + radius * 0.06] }));
+  const frame = createFrame(tip.axis);
+  addWhorl(scene, { ...tip, blade: SEPAL, count: 3, length: radius * 0.8, baseRadius: 2, elevations: [-25, 0] });
+  for (const lobe of addTwinFruit(scene, { ...FRUIT, ...tip, radius, offset: [0.8, 0.72] })) {
     addHairs(scene, lobe, { count: radius * 9, length: 3 + radius * 0.16, color: "#3c4a2a", width: 0.8 });
-    const style = sampleRange(2, (t) =>
-      transformPoint(origin, frame, radius * (1.4 + 0.7 * t), sign * radius * 0.3 * t * t, 0),
+  }
+  for (const bend of [-0.3 * radius, 0.3 * radius]) {
+    const stylePath = sampleRange(2, (t) =>
+      transformPoint(tip.origin, frame, radius * (1.4 + 0.7 * t), bend * t * t, 0),
     );
-    addStem(scene, { path: style, radii: [radius * 0.09, radius * 0.03] });
+    addStem(scene, { path: stylePath, radii: [radius * 0.09, radius * 0.03] });
   }
 }
 

@@ -1,13 +1,13 @@
 import { Vector3 } from "three";
 import { createDirection, offsetPoint } from "../geometry/frame";
 import { createRandom } from "../geometry/random";
-import { addAntherRing } from "../organs/antherRing";
 import { tiltTowardsViewer } from "../organs/attachment";
 import type { BladeStyle } from "../organs/blade/bladeStyle";
 import { BASE_LEAF, WHITE_PETAL } from "../organs/blade/presets";
 import { addPinnateLeaf } from "../organs/compoundLeaf";
 import { addCyme } from "../organs/cyme";
-import { addFloret, addStamens, addWhorl } from "../organs/flower";
+import { addAntherRing, addFloret } from "../organs/floret";
+import { addStamens, addWhorl } from "../organs/flower";
 import { addBerry, addOvoid } from "../organs/fruit";
 import { addLeaf } from "../organs/leaf";
 import * as palette from "../organs/palette";
@@ -18,6 +18,8 @@ import type { PlantIllustration, Scene } from "../rendering/scene";
 const STEM: StemStyle = { outline: palette.GREEN_OUTLINE, ridgeCount: 8, grooveCount: 14 };
 const ANTHER_RAMP = createRamp("#d8789c #b03c6c #86204e #5a1436 #340a20");
 const PINK_RAMP = createRamp("#fff6f8 #f8dce4 #e6aec2 #c47c9a #8c5070");
+const APEX_SCAR = { radius: 2.4, ramp: palette.PURPLE_RAMP, outline: palette.FINE_OUTLINE };
+const BUD_FRACTION = 0.18;
 const LEAFLET: BladeStyle = {
   ...BASE_LEAF,
   profile: "0,0 0.05,0.5 0.3,1 0.6,0.78 0.85,0.28 1,0",
@@ -69,17 +71,10 @@ function addLeafPair(scene: Scene, node: Vector3, paths: string[], length: numbe
 function addFruitHead(scene: Scene, origin: Vector3): void {
   const head = { origin, center: new Vector3(450, 165, 150), axis: createDirection(-8, 0.25), radius: 240 };
   const stalk = { secondaryRamp: ANTHER_RAMP, secondaryWeights: [0.1] };
-  for (const tip of addCyme(scene, {
-    ...head,
-    stalk,
-    tipCount: 115,
-    axialJitter: 14,
-    branchCount: 3,
-    pedicelRadius: 1.5,
-  })) {
+  const tips = addCyme(scene, { ...head, stalk, tipCount: 115, axialJitter: 14, branchCount: 3, pedicelRadius: 1.5 });
+  for (const tip of tips) {
     const radius = createRandom(tip.origin)(11, 13.5);
-    const { apex } = addBerry(scene, { ...tip, radius, ramp: palette.BLACK_RAMP, gloss: 0.8, shadowStrength: 0.5 });
-    addOvoid(scene, { center: apex.origin, radius: 2.4, ramp: palette.PURPLE_RAMP, outline: palette.FINE_OUTLINE });
+    addBerry(scene, { ...tip, radius, ramp: palette.BLACK_RAMP, gloss: 0.8, shadowStrength: 0.5, apexScar: APEX_SCAR });
   }
 }
 
@@ -87,7 +82,7 @@ function addFlowerHead(scene: Scene, origin: Vector3): void {
   const head = { origin, center: new Vector3(925, 190, 190), axis: createDirection(16, 0.45), radius: 195 };
   for (const tip of addCyme(scene, { ...head, tipCount: 62, branchCount: 3, pedicelRadius: 1.3 })) {
     const floret = tiltTowardsViewer(tip, 1.4);
-    if (createRandom(tip.origin)() < 0.18) {
+    if (createRandom(tip.origin)() < BUD_FRACTION) {
       addBerry(scene, { ...floret, radius: 7, ramp: PINK_RAMP, outline: palette.FINE_OUTLINE });
       continue;
     }

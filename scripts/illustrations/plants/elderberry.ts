@@ -1,14 +1,14 @@
 import { Vector3 } from "three";
-import { createDirection, movePoint, offsetPoint } from "../geometry/frame";
+import { createDirection, offsetPoint } from "../geometry/frame";
 import { sampleNoise } from "../geometry/noise";
 import { createRandom } from "../geometry/random";
 import { tiltTowardsViewer } from "../organs/attachment";
 import { addCyme } from "../organs/cyme";
 import { addElderLeaf, addElderTwig } from "../organs/elder";
-import { addBerry, addOvoid } from "../organs/fruit";
+import { addBerry } from "../organs/fruit";
+import { type BerrySectionOptions, addBerrySection } from "../organs/fruitSection";
 import { addRingOutline } from "../organs/markings";
 import * as palette from "../organs/palette";
-import { addSection } from "../organs/section";
 import { addStem } from "../organs/stem";
 import { createRamp, mixRamps } from "../rendering/color";
 import { type PlantIllustration, type Scene, addSurface } from "../rendering/scene";
@@ -16,6 +16,20 @@ import { type PlantIllustration, type Scene, addSurface } from "../rendering/sce
 const STALK_RAMP = createRamp("#e0acac #bc6476 #923654 #64203e #3c1024");
 const BERRY_RAMP = createRamp("#a498b8 #54446a #2e203e #1a1024 #0f0914");
 const BERRY = { ramp: BERRY_RAMP, gloss: 0.85, outline: { color: "#140a16", width: 0.9 }, shadowStrength: 0.5 };
+const SECTION: BerrySectionOptions = {
+  center: new Vector3(265, 1090, 0),
+  axis: createDirection(70),
+  radius: 58,
+  isTransverse: true,
+  layers: [
+    { extent: 0.9, ramp: STALK_RAMP, tone: 0.72 },
+    { extent: 1, ramp: BERRY_RAMP, tone: 0.6 },
+  ],
+  seedRings: [{ count: 3, extent: 0.42 }],
+  seedRadius: 12,
+  seedElongation: 1.5,
+  seedRamp: palette.BROWN_RAMP,
+};
 
 function addFruitHead(scene: Scene, origin: Vector3): void {
   const head = { origin, center: new Vector3(772, 858, 280), axis: createDirection(170, -0.06), radius: 352 };
@@ -33,25 +47,6 @@ function addFruitHead(scene: Scene, origin: Vector3): void {
     const getRandom = createRandom(tip.origin);
     const ramp = mixRamps(BERRY_RAMP, palette.PURPLE_RAMP, getRandom() ** 4 * 0.6);
     addBerry(scene, { ...BERRY, ...tiltTowardsViewer(tip, 0.7), ramp, radius: getRandom(16, 20) });
-  }
-}
-
-function addBerrySection(scene: Scene, center: Vector3): void {
-  const layers = [
-    { extent: 0.9, ramp: STALK_RAMP, tone: 0.72 },
-    { extent: 1, ramp: BERRY_RAMP, tone: 0.6 },
-  ];
-  addSection(scene, { center, axis: createDirection(0), radius: 58, layers });
-  for (const degrees of [10, 130, 250]) {
-    const axis = createDirection(degrees);
-    addOvoid(scene, {
-      center: movePoint(center, axis, 24),
-      axis,
-      radius: 12,
-      elongation: 1.5,
-      ramp: palette.BROWN_RAMP,
-      toneOffset: -0.25,
-    });
   }
 }
 
@@ -80,7 +75,7 @@ function composeScene(scene: Scene): void {
   addElderLeaf(scene, [twig.getNode(2), "385,190,-110 470,150,-200"], 118, 2);
   addFruitHead(scene, peduncle.getPoint(0.99));
   addTwigDetail(scene);
-  addBerrySection(scene, new Vector3(265, 1090, 0));
+  addBerrySection(scene, SECTION);
 }
 
 export default { composeScene, thumbnailRegion: { left: 440, top: 490, size: 700 } } satisfies PlantIllustration;

@@ -1,13 +1,13 @@
 import { Vector3 } from "three";
 import { createDirection, offsetPoint } from "../geometry/frame";
 import { createRandom } from "../geometry/random";
-import { addAntherRing } from "../organs/antherRing";
 import { tiltTowardsViewer } from "../organs/attachment";
 import type { BladeStyle } from "../organs/blade/bladeStyle";
 import { WHITE_PETAL } from "../organs/blade/presets";
 import { addCyme } from "../organs/cyme";
 import { addElderLeaf, addElderTwig } from "../organs/elder";
-import { addFloret, addStamens, addWhorl } from "../organs/flower";
+import { addAntherRing, addFloret } from "../organs/floret";
+import { addStamens, addWhorl } from "../organs/flower";
 import { addBerry, addOvoid } from "../organs/fruit";
 import * as palette from "../organs/palette";
 import { addSection } from "../organs/section";
@@ -29,14 +29,15 @@ const BUD_FRACTION = 0.08;
 
 function addFlowerHead(scene: Scene, origin: Vector3): void {
   const head = { origin, center: new Vector3(655, 280, 300), axis: createDirection(12, 0.5), radius: 415 };
-  for (const tip of addCyme(scene, {
+  const tips = addCyme(scene, {
     ...head,
     tipCount: 600,
     branchCount: 5,
     pedicelRadius: 1,
     contraction: 0.05,
     stalk: { toneOffset: -0.15 },
-  })) {
+  });
+  for (const tip of tips) {
     const getRandom = createRandom(tip.origin, 1);
     const floret = { ...tiltTowardsViewer(tip, getRandom(0.3, 1.6)), ramp: CREAM_RAMP, outline: FLORET_OUTLINE };
     if (getRandom() < BUD_FRACTION) {

@@ -11,15 +11,13 @@ import { addWhorl } from "../organs/flower";
 import { addHairs, addMarginHairs } from "../organs/hairs";
 import { addLeaf } from "../organs/leaf";
 import * as palette from "../organs/palette";
-import { type RevolvedStyle, addRevolvedSurface } from "../organs/revolvedSurface";
 import { addRoots } from "../organs/roots";
-import { addSpottedCorolla } from "../organs/spottedCorolla";
+import { addCorollaBud, addSpottedCorolla } from "../organs/spottedCorolla";
 import { type Stem, addStem } from "../organs/stem";
 import { createRamp } from "../rendering/color";
 import type { PlantIllustration, Scene } from "../rendering/scene";
 
-const PINK_RAMP = createRamp("#fbe2ec #eaa6c8 #cc6aa2 #9a4078 #5e244c");
-const FELT_RAMP = createRamp("#f0f2e2 #d2dac0 #a9b89a #7a9072 #50664e");
+const TOMENTUM_RAMP = createRamp("#f0f2e2 #d2dac0 #a9b89a #7a9072 #50664e");
 const LEAF: BladeStyle = {
   ...BASE_LEAF,
   profile: "0,0.13 0.14,0.19 0.28,0.42 0.43,0.88 0.59,1 0.79,0.74 0.94,0.28 1,0",
@@ -36,9 +34,9 @@ const LEAF: BladeStyle = {
   toneOffset: 0.15,
   ramp: createRamp("#eef0d4 #b8c898 #82a068 #4f7048 #283f2c"),
   relief: 0.65,
-  backRamp: FELT_RAMP,
+  backRamp: TOMENTUM_RAMP,
 };
-const DOWN = { length: 5, slant: 0.6, curl: 0.3, color: "#fafbf0", width: 0.8, opacity: 0.5 };
+const LEAF_HAIRS = { length: 5, slant: 0.6, curl: 0.3, color: "#fafbf0", width: 0.8, opacity: 0.5 };
 const ROSETTE_LEAVES = [
   { midrib: "800,960,-90 820,680,-130 920,390,-160", roll: [0, 6, 30] },
   { midrib: "794,960,-60 740,700,-70 610,440,-90", roll: [0, -14, -44] },
@@ -52,38 +50,19 @@ const ROSETTE_LEAVES = [
   { midrib: "800,974,90 768,912,120 716,850,130", roll: [0, -30], toneOffset: -0.1 },
 ];
 const STEM_LEAVES = [
-  { stemFraction: 0.08, path: "170,980,20 52,990,20" },
-  { stemFraction: 0.16, path: "340,916,-40 450,910,-60" },
-  { stemFraction: 0.23, path: "170,830,-30 80,810,-50" },
+  { t: 0.08, path: "170,980,20 52,990,20" },
+  { t: 0.16, path: "340,916,-40 450,910,-60" },
+  { t: 0.23, path: "170,830,-30 80,810,-50" },
 ];
 const UNDERSIDE_DETAIL = {
   midrib: "580,300 850,180 1146,150",
-  ramp: FELT_RAMP,
+  ramp: TOMENTUM_RAMP,
   secondaryRamp: undefined,
   veinColor: "#f2f4de",
   cellVeinOpacity: 0.7,
   cellRelief: 0.5,
   fold: 0.1,
   toneOffset: 0.24,
-};
-const COROLLA: RevolvedStyle = {
-  profile: "0,0.05 0.14,0.075 0.36,0.16 0.62,0.195 0.84,0.205 1,0.26",
-  ramp: PINK_RAMP,
-  secondaryRamp: palette.IVORY_RAMP,
-  secondaryWeights: [0.7, 0.1, 0, 0],
-  interior: { ramp: PINK_RAMP, toneOffset: -0.3 },
-  lobes: { count: 5, depth: 0.035 },
-  outline: { color: "#4c1c3a", width: 1.15 },
-  mouthSlant: 0.2,
-  hatchOpacity: 0.3,
-  toneOffset: -0.06,
-  shadowStrength: 0.7,
-};
-const BUD: RevolvedStyle = {
-  ...COROLLA,
-  profile: "0,0.08 0.3,0.17 0.7,0.22 0.93,0.14 1,0",
-  lobes: undefined,
-  mouthSlant: 0,
 };
 const FLOWER_COUNT = 25;
 const FIRST_BUD_FRACTION = 0.52;
@@ -98,7 +77,7 @@ const FLOWER_POSES = [
 
 function addDownyLeaf(scene: Scene, options: BladeOptions): void {
   const blade = addBlade(scene, options);
-  addHairs(scene, blade, { ...DOWN, count: blade.length ** 2 / 50 });
+  addHairs(scene, blade, { ...LEAF_HAIRS, count: blade.length ** 2 / 50 });
   addMarginHairs(scene, blade, { count: blade.length * 3, length: 5.5, color: "#7c8c70", width: 0.7 });
 }
 
@@ -125,16 +104,8 @@ function addSpikeFlower(scene: Scene, stem: Stem, index: number): void {
     baseRadius: 3,
   };
   addWhorl(scene, { ...calyx, origin, axis, length: 18 + length * 0.14, elevations: [42, 66] });
-  if (fraction < FIRST_BUD_FRACTION) addSpottedCorolla(scene, { ...COROLLA, origin, axis, length });
-  else
-    addRevolvedSurface(scene, {
-      ...BUD,
-      origin,
-      axis,
-      length,
-      secondaryRamp: palette.UNDERSIDE_RAMP,
-      secondaryWeights: [(fraction - FIRST_BUD_FRACTION) * 3],
-    });
+  if (fraction < FIRST_BUD_FRACTION) addSpottedCorolla(scene, { origin, axis }, length);
+  else addCorollaBud(scene, { origin, axis }, length, (fraction - FIRST_BUD_FRACTION) * 3);
 }
 
 function composeScene(scene: Scene): void {
@@ -149,14 +120,14 @@ function composeScene(scene: Scene): void {
     toneOffset: -0.08,
   });
   addHairs(scene, stem, { count: 900, length: 4 });
-  for (const { stemFraction, path } of STEM_LEAVES) {
+  for (const { t, path } of STEM_LEAVES) {
     addDownyLeaf(scene, {
       ...LEAF,
       profile: PROFILES.attenuate,
       cellSize: 9,
       cellRelief: 1.1,
       veinCount: 6,
-      midrib: [stem.getPoint(stemFraction), path],
+      midrib: [stem.getPoint(t), path],
     });
   }
   for (let index = 0; index < FLOWER_COUNT; index++) addSpikeFlower(scene, stem, index);

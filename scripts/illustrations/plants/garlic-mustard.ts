@@ -1,6 +1,5 @@
 import { parsePath } from "../geometry/curve";
-import { movePoint, offsetPoint } from "../geometry/frame";
-import { sampleRange } from "../geometry/interpolation";
+import { movePoint } from "../geometry/frame";
 import { addStalk, getTipAttachment, tiltTowardsViewer } from "../organs/attachment";
 import type { BladeStyle } from "../organs/blade/bladeStyle";
 import { BASE_LEAF, GREEN_SEPAL, WHITE_PETAL } from "../organs/blade/presets";
@@ -8,7 +7,8 @@ import { type FlowerStyle, addFlower } from "../organs/flower";
 import { addBerry } from "../organs/fruit";
 import { addRaceme, addUmbel } from "../organs/inflorescence";
 import * as palette from "../organs/palette";
-import { type LeafPlacement, addPlacedLeaves } from "../organs/placedLeaves";
+import { addSilique } from "../organs/silique";
+import { type LeafPlacement, addStalkedLeaves } from "../organs/stalkedLeaf";
 import { type Stem, type StemStyle, addStem } from "../organs/stem";
 import { addTaproot } from "../organs/taproot";
 import { createRamp } from "../rendering/color";
@@ -73,6 +73,7 @@ const DETAIL_FLOWER: FlowerStyle = {
   centerRamp: palette.STEM_RAMP,
 };
 const FLOWER_OFFSETS = "-74,-14,20 -54,-66,10 56,-64,10 78,-10,20 -24,-14,60 30,-20,70 2,26,80";
+const SILIQUE = { radii: [2.6, 4, 3.6, 4, 3.6, 3.8, 1.2], toneOffset: -0.05, rise: 0.5 };
 
 function addSiliques(scene: Scene, stem: Stem, range: [number, number], nodeCount: number): void {
   const tips = addRaceme(scene, stem, {
@@ -83,13 +84,7 @@ function addSiliques(scene: Scene, stem: Stem, range: [number, number], nodeCoun
     pedicelLengths: [24, 18],
     pedicelRadius: 2.8,
   });
-  for (const { origin, axis, fraction } of tips) {
-    const length = nodeCount * (20 - 11 * fraction);
-    const path = sampleRange(3, (t) =>
-      offsetPoint(movePoint(origin, axis, t * length * 0.8), 0, -0.4 * length * t ** 1.5),
-    );
-    addStem(scene, { path, radii: [2.6, 4, 3.6, 4, 3.6, 3.8, 1.2], toneOffset: -0.05, outline: palette.FINE_OUTLINE });
-  }
+  for (const tip of tips) addSilique(scene, { ...SILIQUE, ...tip, length: nodeCount * (16 - 8.8 * tip.fraction) });
 }
 
 function addFlowerCluster(scene: Scene, stem: Stem, scale: number): void {
@@ -112,6 +107,22 @@ function addFlowerCluster(scene: Scene, stem: Stem, scale: number): void {
   }
 }
 
+function addRosette(scene: Scene): void {
+  const root = addTaproot(scene, {
+    path: "900,1076,10 906,1112,10 950,1138 1010,1146",
+    radii: [12, 8, 4, 1],
+    ramp: palette.IVORY_RAMP,
+    lateralCount: 3,
+    lateralLength: 30,
+  });
+  addStalkedLeaves(scene, root, {
+    blade: BASAL_LEAF,
+    placements: BASAL_LEAVES,
+    petiole: STEM,
+    petioleRadiusRatios: [0.04, 0.028, 0.024],
+  });
+}
+
 function composeScene(scene: Scene): void {
   const stem = addStem(scene, {
     ...STEM,
@@ -119,7 +130,7 @@ function composeScene(scene: Scene): void {
     radii: [10.5, 9, 6.5, 3],
     cutBase: "solid",
   });
-  addPlacedLeaves(scene, stem, { blade: STEM_LEAF, placements: STEM_LEAVES, petioleRadiusRatios: [0.02, 0.013] });
+  addStalkedLeaves(scene, stem, { blade: STEM_LEAF, placements: STEM_LEAVES, petioleRadiusRatios: [0.02, 0.013] });
   addSiliques(scene, stem, [0.79, 0.95], 7);
   addFlowerCluster(scene, stem, 1);
   const branch = addStem(scene, {
@@ -130,19 +141,7 @@ function composeScene(scene: Scene): void {
   addSiliques(scene, branch, [0.7, 0.9], 5);
   addFlowerCluster(scene, branch, 0.88);
 
-  const root = addTaproot(scene, {
-    path: "900,1076,10 906,1112,10 950,1138 1010,1146",
-    radii: [12, 8, 4, 1],
-    ramp: palette.IVORY_RAMP,
-    lateralCount: 3,
-    lateralLength: 30,
-  });
-  addPlacedLeaves(scene, root, {
-    blade: BASAL_LEAF,
-    placements: BASAL_LEAVES,
-    petiole: STEM,
-    petioleRadiusRatios: [0.04, 0.028, 0.024],
-  });
+  addRosette(scene);
   const detailStalk = addStem(scene, { path: "1004,520,-30 1012,450,-30 1038,380,-8", radii: [4, 4.6] });
   addFlower(scene, { ...DETAIL_FLOWER, ...tiltTowardsViewer(getTipAttachment(detailStalk), 4), radius: 104 });
 }

@@ -4,14 +4,13 @@ import { createDirection, offsetPoint, rotateFrame } from "../geometry/frame";
 import { getTipAttachment, tiltTowardsViewer } from "../organs/attachment";
 import type { BladeStyle } from "../organs/blade/bladeStyle";
 import { BASE_LEAF } from "../organs/blade/presets";
-import { addFloret } from "../organs/flower";
-import { addHairs } from "../organs/hairs";
+import { addHairs, addHairyStem } from "../organs/hairs";
 import { type UmbelStyle, addCompoundUmbel } from "../organs/inflorescence";
 import { addLeaf } from "../organs/leaf";
 import * as palette from "../organs/palette";
 import { addSection } from "../organs/section";
 import { type Stem, type StemOptions, type StemStyle, addStem } from "../organs/stem";
-import { PALE_FLORET_OUTLINE, addLeafSheath } from "../organs/umbellifer";
+import { addLeafSheath, addUmbelFloret } from "../organs/umbellifer";
 import { createRamp } from "../rendering/color";
 import type { PlantIllustration, Scene } from "../rendering/scene";
 
@@ -34,13 +33,17 @@ const LEAFLET: BladeStyle = {
   toneOffset: 0.1,
 };
 const FRUIT_RAMP = createRamp("#faf0cc #e6d29c #c4a86c #927848 #584628");
+const BRANCHES = [
+  { path: "330,560,-40 225,425,-40", rayLength: 158 },
+  { path: "860,540,-40 972,400,-40", rayLength: 160 },
+];
 
 function addBristlyStem(scene: Scene, options: StemOptions): Stem {
-  const stem = addStem(scene, { ...STEM, ...options });
   const length = 5 + options.radii[0] * 0.24;
-  addHairs(scene, stem, { count: Math.round(stem.length * 1.2), length, width: 0.8 });
-  addHairs(scene, stem, { ...BRISTLE, count: Math.round((stem.length * options.radii[0]) / 26), length });
-  return stem;
+  return addHairyStem(scene, { ...STEM, ...options }, [
+    { density: 1.2, length, width: 0.8 },
+    { ...BRISTLE, density: options.radii[0] / 26, length },
+  ]);
 }
 
 function addHogweedLeaf(scene: Scene, path: PathInput, length: number): void {
@@ -62,12 +65,7 @@ function addFlowerHead(scene: Scene, peduncle: Stem, rayLength: number, rayCount
     { rayCount: 13, rayLength: 16 + rayLength / 22, rayRadius: 0.6, spread: 72, flatness: 0.5 },
   ];
   for (const tip of addCompoundUmbel(scene, { ...tiltTowardsViewer(getTipAttachment(peduncle), 0.12), levels })) {
-    addFloret(scene, {
-      ...tiltTowardsViewer(tip, 1.1),
-      radius: 7 + 4.5 * tip.fraction ** 2,
-      centerRamp: palette.UNDERSIDE_RAMP,
-      outline: PALE_FLORET_OUTLINE,
-    });
+    addUmbelFloret(scene, tip, 7 + 4.5 * tip.fraction ** 2, 1.1);
   }
 }
 
@@ -115,18 +113,9 @@ function composeScene(scene: Scene): void {
   });
   const branch = { radii: [12, 9, 6], grooveCount: 8 };
   addFlowerHead(scene, stem, 365, 84);
-  addFlowerHead(
-    scene,
-    addBristlyStem(scene, { ...branch, path: [stem.getNode(3), "330,560,-40 225,425,-40"] }),
-    158,
-    30,
-  );
-  addFlowerHead(
-    scene,
-    addBristlyStem(scene, { ...branch, path: [stem.getNode(3), "860,540,-40 972,400,-40"] }),
-    160,
-    30,
-  );
+  for (const { path, rayLength } of BRANCHES) {
+    addFlowerHead(scene, addBristlyStem(scene, { ...branch, path: [stem.getNode(3), path] }), rayLength, 30);
+  }
   for (const t of stem.nodeParameters.slice(1, 4)) addBristleRing(scene, stem, t);
   addHogweedLeaf(scene, [stem.getNode(1), "550,905,10 455,878,20"], 345);
   addHogweedLeaf(scene, [stem.getNode(2), "700,765,10 795,770,20"], 312);

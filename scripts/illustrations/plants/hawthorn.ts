@@ -7,9 +7,9 @@ import { BASE_LEAF, DRY_SEPAL, WHITE_PETAL } from "../organs/blade/presets";
 import { PROFILES } from "../organs/blade/profiles";
 import { type FlowerStyle, addFlower, addWhorl } from "../organs/flower";
 import { addBerry, addOvoid } from "../organs/fruit";
+import { addDrupeSection } from "../organs/fruitSection";
 import { type LeafStyle, addLeaf } from "../organs/leaf";
 import * as palette from "../organs/palette";
-import { addSection } from "../organs/section";
 import { type Stem, addStem } from "../organs/stem";
 import { createRamp } from "../rendering/color";
 import type { PlantIllustration, Scene } from "../rendering/scene";
@@ -98,10 +98,15 @@ function addHawSection(scene: Scene, center: Vector3): void {
     { extent: 0.92, ramp: palette.AUTUMN_RAMP, tone: 0.14 },
     { extent: 1, ramp: palette.CRIMSON_RAMP, tone: 0.55 },
   ];
-  const face = addSection(scene, { ...HAW, center, axis, radius: 70, layers });
-  addOvoid(scene, { center, axis, radius: 36, elongation: 1.4, ramp: palette.BROWN_RAMP, toneOffset: -0.2 });
+  const face = addDrupeSection(scene, {
+    ...HAW,
+    center,
+    axis,
+    radius: 70,
+    layers,
+    stone: { radius: 36, elongation: 1.4 },
+  });
   addCalyx(scene, { origin: face.getPoint(1, 0), axis });
-  addStem(scene, { path: [face.getPoint(0.98, 0.5), face.getPoint(1.45, 0.51)], radii: [4, 3.2] });
 }
 
 function composeScene(scene: Scene): void {

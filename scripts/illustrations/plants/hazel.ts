@@ -1,18 +1,18 @@
 import { Vector3 } from "three";
 import { createDirection, movePoint, offsetPoint } from "../geometry/frame";
-import { interpolateValues, sampleRange } from "../geometry/interpolation";
 import type { Attachment } from "../organs/attachment";
 import type { BladeStyle } from "../organs/blade/bladeStyle";
 import { BASE_LEAF, GREEN_SEPAL } from "../organs/blade/presets";
 import { createToothedProfile } from "../organs/blade/toothedProfile";
+import { addCatkin } from "../organs/catkin";
 import { addWhorl } from "../organs/flower";
 import { addBerry } from "../organs/fruit";
 import { addHairs } from "../organs/hairs";
 import { addUmbel } from "../organs/inflorescence";
-import { addStalkedLeaf } from "../organs/leaf";
 import { type NutStyle, addNut } from "../organs/nut";
 import * as palette from "../organs/palette";
 import { type RevolvedStyle, addRevolvedSurface } from "../organs/revolvedSurface";
+import { addStalkedLeaf } from "../organs/stalkedLeaf";
 import { type StemStyle, addStem } from "../organs/stem";
 import { createRamp } from "../rendering/color";
 import type { PlantIllustration, Scene } from "../rendering/scene";
@@ -67,22 +67,12 @@ const HUSK_LOBE: BladeStyle = {
   arch: -0.15,
   undulation: 0.08,
 };
-const CATKIN_SCALES: RevolvedStyle = {
-  profile: "0,0.3 0.4,0.72 1,0.88",
-  ramp: createRamp("#fdf6c0 #ecdc78 #cbb648 #928030 #57491e"),
-  lobes: { count: 7, depth: 0.4, isPointed: true },
-  outline: { color: "#57451e", width: 0.7 },
-  hatchOpacity: 0,
-  shadowStrength: 0.4,
-  toneOffset: -0.12,
-};
-const CATKIN_SCALE_SPACING = 10;
 const LEAVES = [
-  { node: 1, midrib: "990,470,-40 990,630,-30 984,810,-60", roll: [-10, 24] },
-  { node: 2, midrib: "826,330,-40 790,200,-30 710,56,-60", roll: [185, 165] },
-  { node: 3, midrib: "626,500,-110 520,630,-110 440,800,-150", roll: [0, 12], toneOffset: 0.2 },
-  { node: 4, midrib: "486,370,-30 400,240,-10 280,110,-40", roll: [-6, 16] },
-  { node: 5, midrib: "340,470,-10 200,500,10 54,570,-20", roll: [10, 26] },
+  { nodeIndex: 1, midrib: "990,470,-40 990,630,-30 984,810,-60", roll: [-10, 24] },
+  { nodeIndex: 2, midrib: "826,330,-40 790,200,-30 710,56,-60", roll: [185, 165] },
+  { nodeIndex: 3, midrib: "626,500,-110 520,630,-110 440,800,-150", roll: [0, 12], toneOffset: 0.2 },
+  { nodeIndex: 4, midrib: "486,370,-30 400,240,-10 280,110,-40", roll: [-6, 16] },
+  { nodeIndex: 5, midrib: "340,470,-10 200,500,10 54,570,-20", roll: [10, 26] },
 ];
 
 function addHuskedNut(scene: Scene, { origin: start, axis }: Attachment, length: number): void {
@@ -97,22 +87,6 @@ function addHuskedNut(scene: Scene, { origin: start, axis }: Attachment, length:
 function addNutCluster(scene: Scene, start: Vector3, origin: Vector3, angles: number[]): void {
   addStem(scene, { ...BARK, path: [start, origin], radii: [6, 6] });
   for (const degrees of angles) addHuskedNut(scene, { origin, axis: createDirection(degrees, 0.5) }, 122);
-}
-
-function addCatkin(scene: Scene, start: Vector3, path: string): void {
-  const rachis = addStem(scene, { path: [start, path], radii: [3, 3], ramp: palette.BROWN_RAMP });
-  sampleRange(Math.round(rachis.length / CATKIN_SCALE_SPACING), (fraction, index) => {
-    const t = 0.1 + 0.9 * fraction;
-    const lobes = { count: 6 + (index % 2), depth: 0.4, isPointed: true };
-    const length = interpolateValues([15, 20, 20, 19, 12], fraction);
-    addRevolvedSurface(scene, {
-      ...CATKIN_SCALES,
-      origin: rachis.getPoint(t),
-      axis: rachis.getFrame(t).forward,
-      length,
-      lobes,
-    });
-  });
 }
 
 function addWinterTwig(scene: Scene): void {
@@ -135,11 +109,11 @@ function composeScene(scene: Scene): void {
   const path = "1140,350 990,404 846,392 680,446 520,424 400,462";
   const twig = addStem(scene, { ...BARK, path, radii: [13, 10, 4.5], cutBase: "solid" });
   addHairs(scene, twig, { count: 700, length: 7 });
-  for (const { node, ...placement } of LEAVES) {
+  for (const { nodeIndex, ...placement } of LEAVES) {
     const leaf = addStalkedLeaf(scene, {
       ...BLADE,
       ...placement,
-      petiolePath: [twig.getNode(node)],
+      petiolePath: [twig.getNode(nodeIndex)],
       petiole: { radii: [4.6, 3.6, 2] },
     });
     addHairs(scene, leaf.petiole, { count: 110, length: 6 });

@@ -1,19 +1,16 @@
 import { Vector3 } from "three";
 import type { PathInput } from "../geometry/curve";
-import { createDirection, movePoint, offsetPoint } from "../geometry/frame";
-import { sampleRange } from "../geometry/interpolation";
+import { createDirection } from "../geometry/frame";
 import { createRandom } from "../geometry/random";
-import { addAntherRing } from "../organs/antherRing";
 import { getTipAttachment, tiltTowardsViewer } from "../organs/attachment";
 import type { BladeStyle } from "../organs/blade/bladeStyle";
 import { BASE_LEAF, GREEN_SEPAL } from "../organs/blade/presets";
 import { addDividedLeaf } from "../organs/compoundLeaf";
-import { addFloret } from "../organs/flower";
-import { addHairs } from "../organs/hairs";
+import { addAntherRing, addFloret } from "../organs/floret";
 import { type UmbelStyle, addUmbel } from "../organs/inflorescence";
 import * as palette from "../organs/palette";
-import { addRoots } from "../organs/roots";
 import { type Stem, type StemStyle, addStem } from "../organs/stem";
+import { addTuberCluster } from "../organs/tuberCluster";
 import { PALE_FLORET_OUTLINE, addLeafSheath, addSchizocarp } from "../organs/umbellifer";
 import { createRamp } from "../rendering/color";
 import type { PlantIllustration, Scene } from "../rendering/scene";
@@ -25,7 +22,6 @@ const SHEATH: StemStyle = {
   secondaryWeights: [0.7, 0.55, 0],
   toneOffset: -0.08,
 };
-const TUBER_RAMP = createRamp("#fff9e4 #f0dfb4 #d4b884 #a08254 #5e4a30");
 const SEGMENT: BladeStyle = {
   ...BASE_LEAF,
   profile:
@@ -41,14 +37,13 @@ const SEGMENT: BladeStyle = {
   veinStrokeOpacity: 0.35,
   shadowStrength: 0.6,
 };
-/** Direction in degrees, tilt towards the viewer and length of each tuber. */
 const TUBERS = [
-  [124, -0.2, 185],
-  [146, 0.25, 250],
-  [167, -0.25, 225],
-  [186, 0.4, 245],
-  [208, -0.1, 205],
-  [226, 0.2, 245],
+  { degrees: 124, tilt: -0.2, length: 185 },
+  { degrees: 146, tilt: 0.25, length: 250 },
+  { degrees: 167, tilt: -0.25, length: 225 },
+  { degrees: 186, tilt: 0.4, length: 245 },
+  { degrees: 208, tilt: -0.1, length: 205 },
+  { degrees: 226, tilt: 0.2, length: 245 },
 ];
 
 function addDropwortLeaf(scene: Scene, path: PathInput, radius: number, pairCount: number): void {
@@ -74,44 +69,20 @@ function addFlowerHead(scene: Scene, peduncle: Stem, rayLength: number, rayCount
   };
   const rays = { rayCount, rayLength, rayRadius: 1.7, spread: 80, bracts };
   for (const ray of addUmbel(scene, { ...tiltTowardsViewer(getTipAttachment(peduncle), 0.35), ...rays })) {
-    for (const tip of addUmbel(scene, {
+    const tips = addUmbel(scene, {
       ...tiltTowardsViewer(ray, 0.8),
       rayCount: 22,
       rayLength: 23,
       rayRadius: 0.6,
       spread: 105,
-    })) {
+    });
+    for (const tip of tips) {
       const floret = tiltTowardsViewer(tip, 0.9);
       addFloret(scene, { ...floret, radius: 9.5, centerRamp: palette.IVORY_RAMP, outline: PALE_FLORET_OUTLINE });
-      if (createRandom(tip.origin)() < 0.25)
+      if (createRandom(tip.origin)() < 0.25) {
         addAntherRing(scene, { ...floret, radius: 8, antherRadius: 1.1, ramp: palette.CRIMSON_RAMP });
+      }
     }
-  }
-}
-
-function addTubers(scene: Scene, crown: Vector3): void {
-  addStem(scene, {
-    path: [offsetPoint(crown, 5, -62), offsetPoint(crown, 0, 28)],
-    radii: [16, 24, 30, 26],
-    secondaryRamp: TUBER_RAMP,
-    secondaryWeights: [0, 0.8, 1, 1],
-    grooveCount: 16,
-    roughness: 0.08,
-    hasRoundedTip: true,
-  });
-  addRoots(scene, { origin: offsetPoint(crown, 0, 0, -50), count: 8, length: 150, spread: 26, radius: 2 });
-  for (const [degrees, tilt, length] of TUBERS) {
-    const direction = createDirection(degrees, tilt);
-    const path = sampleRange(3, (t) =>
-      offsetPoint(movePoint(crown, direction, t * length), direction.x * 34 * Math.sin(t * Math.PI), 0),
-    );
-    const tuber = addStem(scene, { path, radii: [10, 11, 18, 23, 24, 21, 13, 2.4], ramp: TUBER_RAMP, roughness: 0.08 });
-    addHairs(scene, tuber, { count: 30, length: 10, slant: 0.6 });
-    addStem(scene, {
-      path: [tuber.getPoint(0.99), tuber.getPoint(1.07), offsetPoint(tuber.getPoint(1.15), 8, 2)],
-      radii: [2.6, 0.6],
-      ramp: TUBER_RAMP,
-    });
   }
 }
 
@@ -150,7 +121,7 @@ function composeScene(scene: Scene): void {
   addDropwortLeaf(scene, [stem.getNode(1), "740,705,30 920,705,50 1096,770,40"], 6.5, 4);
   addDropwortLeaf(scene, [stem.getNode(2), "450,535,30 240,480,20"], 6, 3);
   addDropwortLeaf(scene, [stem.getNode(3), "750,440,30 950,468,20"], 5.6, 3);
-  addTubers(scene, stem.getNode(0));
+  addTuberCluster(scene, stem.getNode(0), TUBERS);
   addDetails(scene);
 }
 

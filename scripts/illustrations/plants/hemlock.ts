@@ -1,17 +1,17 @@
 import { Vector3 } from "three";
 import type { PathInput } from "../geometry/curve";
-import { createDirection, movePoint } from "../geometry/frame";
+import { createDirection } from "../geometry/frame";
 import { type OrderedAttachment, getTipAttachment, tiltTowardsViewer } from "../organs/attachment";
 import type { BladeStyle } from "../organs/blade/bladeStyle";
 import { BASE_LEAF, GREEN_SEPAL } from "../organs/blade/presets";
 import { createPinnatifidProfile } from "../organs/blade/profiles";
 import { addDividedLeaf } from "../organs/compoundLeaf";
-import { addFloret } from "../organs/flower";
-import { addBerry, addOvoid } from "../organs/fruit";
+import { addFloret } from "../organs/floret";
+import { addBerry } from "../organs/fruit";
 import { type UmbelStyle, addCompoundUmbel } from "../organs/inflorescence";
 import * as palette from "../organs/palette";
-import { addRevolvedSurface } from "../organs/revolvedSurface";
 import { type Stem, type StemStyle, addStem } from "../organs/stem";
+import { addSchizocarp } from "../organs/umbellifer";
 import { createRamp } from "../rendering/color";
 import type { PlantIllustration, Scene } from "../rendering/scene";
 
@@ -70,30 +70,17 @@ function addUmbelRays(scene: Scene, peduncle: Stem, rayLength: number, rayCount:
   return addCompoundUmbel(scene, { ...tiltTowardsViewer(getTipAttachment(peduncle), 0.3), levels });
 }
 
-function addFruitDetail(scene: Scene, origin: Vector3): void {
-  const axis = createDirection(4);
-  const length = 130;
-  const apex = movePoint(origin, axis, length);
-  const profile = "0,0.02 0.08,0.25 0.38,0.41 0.75,0.31 1,0.08";
-  const ribs = { count: 10, depth: 0.13, waviness: 0.02 };
-  addRevolvedSurface(scene, {
-    origin,
-    axis,
-    length,
-    profile,
-    ribs,
-    outline: palette.GREEN_OUTLINE,
-    hatchOpacity: 0.15,
+function addDetails(scene: Scene): void {
+  const blotches = { ...BLOTCHES, size: 11 };
+  addStem(scene, { ...STEM, blotches, path: "770,1004 760,1138", radii: [44, 44], cutBase: "hollow", roughness: 0.01 });
+  addSchizocarp(scene, {
+    origin: new Vector3(1060, 1116, 0),
+    axis: createDirection(4),
+    length: 130,
+    profile: "0,0.02 0.08,0.25 0.38,0.41 0.75,0.31 1,0.08",
+    ribs: { count: 10, depth: 0.13, waviness: 0.02 },
+    styleOffset: [16, 22],
   });
-  addOvoid(scene, { center: apex, axis, radius: 17, elongation: 0.45, ramp: palette.IVORY_RAMP });
-  addStem(scene, { path: [origin, movePoint(origin, axis, -34)], radii: [4, 3.2] });
-  for (const degrees of [-50, 58]) {
-    addStem(scene, {
-      path: [apex, movePoint(apex, createDirection(degrees), 30)],
-      radii: [3, 1.8],
-      ramp: palette.IVORY_RAMP,
-    });
-  }
 }
 
 function composeScene(scene: Scene): void {
@@ -117,9 +104,7 @@ function composeScene(scene: Scene): void {
   addHemlockLeaf(scene, [stem.getNode(4), "780,432,-50 950,420,-90"], 3.5, 8);
   addHemlockLeaf(scene, [stem.getNode(2), "770,760,30 945,726,40 1112,706,30"], 6.5, 6);
 
-  const blotches = { ...BLOTCHES, size: 11 };
-  addStem(scene, { ...STEM, blotches, path: "770,1004 760,1138", radii: [44, 44], cutBase: "hollow", roughness: 0.01 });
-  addFruitDetail(scene, new Vector3(1060, 1116, 0));
+  addDetails(scene);
 }
 
 export default { composeScene, thumbnailRegion: { left: 530, top: 510, size: 440 } } satisfies PlantIllustration;

@@ -74,16 +74,7 @@ function addTerminalBud(scene: Scene, twig: Stem): void {
   addWhorl(scene, { ...tip, blade, count: 4, length: 34, baseRadius: 12, elevations: [66, 92] });
 }
 
-function composeScene(scene: Scene): void {
-  const bark = { ramp: palette.GRAY_BARK_RAMP, blotches: { ramp: palette.IVORY_RAMP, size: 4, coverage: 0.04 } };
-  const twig = addStem(scene, {
-    ...bark,
-    path: "70,1040 180,890 312,770",
-    radii: [18, 16, 13],
-    hasNodes: true,
-    cutBase: "solid",
-  });
-  addTerminalBud(scene, twig);
+function addLeaves(scene: Scene, twig: Stem): void {
   for (const { path, length, ...layout } of LEAVES) {
     const leaflet = { blade: LEAFLET, length, twist: 16, droop: 0.08 };
     addPalmateLeaf(scene, {
@@ -95,6 +86,19 @@ function composeScene(scene: Scene): void {
       petioleRatios: [0],
     });
   }
+}
+
+function composeScene(scene: Scene): void {
+  const bark = { ramp: palette.GRAY_BARK_RAMP, blotches: { ramp: palette.IVORY_RAMP, size: 4, coverage: 0.04 } };
+  const twig = addStem(scene, {
+    ...bark,
+    path: "70,1040 180,890 312,770",
+    radii: [18, 16, 13],
+    hasNodes: true,
+    cutBase: "solid",
+  });
+  addTerminalBud(scene, twig);
+  addLeaves(scene, twig);
   addStem(scene, { ramp: palette.BROWN_RAMP, path: [twig.getPoint(0.94), "346,820,30 356,920,40"], radii: [8, 7, 11] });
   addCapsule(scene, {
     center: new Vector3(356, 1000, 50),

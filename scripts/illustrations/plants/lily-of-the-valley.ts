@@ -76,9 +76,9 @@ function addFloweringScape(scene: Scene): void {
     const pedicel = addStalk(scene, { start, end, radii: [2.6, 2.2], arch: 0.24 });
     const axis = createDirection(170 - 14 * Math.cos(index * Math.PI), index % 2 ? 0.6 : 0.25);
     addLeaf(scene, { blade: BRACT, origin: start, axis: pedicel.getFrame(0.3).forward, length: 40 - 20 * fraction });
-    if (index < OPEN_FLOWER_COUNT)
+    if (index < OPEN_FLOWER_COUNT) {
       addRevolvedSurface(scene, { ...BELL, origin: end, axis, length: 82 - 30 * fraction });
-    else
+    } else {
       addBerry(scene, {
         ...BELL,
         origin: end,
@@ -87,7 +87,20 @@ function addFloweringScape(scene: Scene): void {
         secondaryRamp: palette.STEM_RAMP,
         secondaryWeights: [0.6, 0.1],
       });
+    }
   });
+}
+
+function addSheathedBase(scene: Scene): void {
+  addStem(scene, {
+    path: "470,1060 472,930 474,860",
+    radii: [15, 15, 10],
+    grooveCount: 9,
+    outline: palette.GREEN_OUTLINE,
+  });
+  for (const origin of parsePath("470,1074,18 471,1000,14")) {
+    addRevolvedSurface(scene, { ...SHEATH, origin, axis: createDirection(1), length: 150 });
+  }
 }
 
 function addRhizome(scene: Scene): void {
@@ -114,15 +127,6 @@ function addRhizome(scene: Scene): void {
     mouthSlant: 0,
     length: 104,
   });
-  addStem(scene, {
-    path: "470,1060 472,930 474,860",
-    radii: [15, 15, 10],
-    grooveCount: 9,
-    outline: palette.GREEN_OUTLINE,
-  });
-  for (const origin of parsePath("470,1074,18 471,1000,14")) {
-    addRevolvedSurface(scene, { ...SHEATH, origin, axis: createDirection(1), length: 150 });
-  }
 }
 
 function addFruitingScape(scene: Scene): void {
@@ -142,6 +146,7 @@ function addFruitingScape(scene: Scene): void {
 function composeScene(scene: Scene): void {
   for (const leaf of LEAVES) addBlade(scene, { ...LEAF, ...leaf });
   addRhizome(scene);
+  addSheathedBase(scene);
   addFloweringScape(scene);
   addFruitingScape(scene);
 }

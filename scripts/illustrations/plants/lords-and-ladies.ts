@@ -7,11 +7,12 @@ import { BASE_LEAF, DRY_SEPAL } from "../organs/blade/presets";
 import { PROFILES } from "../organs/blade/profiles";
 import { addOvoid } from "../organs/fruit";
 import { addRaceme } from "../organs/inflorescence";
-import { addLeaf, addStalkedLeaf } from "../organs/leaf";
+import { addLeaf } from "../organs/leaf";
 import { addRingOutline } from "../organs/markings";
 import * as palette from "../organs/palette";
 import { addRoots } from "../organs/roots";
 import { addSpathe } from "../organs/spathe";
+import { addStalkedLeaf } from "../organs/stalkedLeaf";
 import { addStem } from "../organs/stem";
 import type { PlantIllustration, Scene } from "../rendering/scene";
 

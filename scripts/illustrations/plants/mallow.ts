@@ -1,5 +1,5 @@
 import { Vector3 } from "three";
-import { parsePath } from "../geometry/curve";
+import { parsePath, parsePoint } from "../geometry/curve";
 import { type Attachment, addStalk, getTipAttachment, tiltTowardsViewer } from "../organs/attachment";
 import type { BladeStyle } from "../organs/blade/bladeStyle";
 import { BASE_LEAF } from "../organs/blade/presets";
@@ -7,8 +7,8 @@ import { createPalmateProfile } from "../organs/blade/profiles";
 import { addHairs } from "../organs/hairs";
 import { addMallowBud, addMallowFlower, addMallowFruit } from "../organs/mallowFlower";
 import * as palette from "../organs/palette";
-import { type LeafPlacement, addPlacedLeaves } from "../organs/placedLeaves";
-import { addStem } from "../organs/stem";
+import { type LeafPlacement, addStalkedLeaves } from "../organs/stalkedLeaf";
+import { type Stem, addStem } from "../organs/stem";
 import type { PlantIllustration, Scene } from "../rendering/scene";
 
 const LEAF: BladeStyle = {
@@ -58,6 +58,23 @@ function addPedicel(scene: Scene, start: Vector3, end: Vector3, tilt: number): A
   return tiltTowardsViewer(getTipAttachment(stalk), tilt);
 }
 
+function addLeaves(scene: Scene, stem: Stem): void {
+  const leaves = addStalkedLeaves(scene, stem, {
+    blade: LEAF,
+    placements: LEAVES,
+    petioleRadiusRatios: [0.03, 0.022, 0.015],
+    endsAtBlade: true,
+    petiole: {
+      secondaryRamp: palette.PURPLE_RAMP,
+      secondaryWeights: [0, 0, 0, 0.1, 0.5],
+      outline: palette.GREEN_OUTLINE,
+    },
+  });
+  for (const { petiole } of leaves) {
+    addHairs(scene, petiole, { count: petiole.length * 0.6, length: 6 });
+  }
+}
+
 function composeScene(scene: Scene): void {
   const stem = addStem(scene, {
     path: "520,1140 512,1010 548,850 550,670 604,480 616,290 668,160",
@@ -69,27 +86,16 @@ function composeScene(scene: Scene): void {
     outline: palette.GREEN_OUTLINE,
   });
   addHairs(scene, stem, { count: 900, length: 8 });
-  for (const { petiole } of addPlacedLeaves(scene, stem, {
-    blade: LEAF,
-    placements: LEAVES,
-    petioleRadiusRatios: [0.03, 0.022, 0.015],
-    endsAtBlade: true,
-    petiole: {
-      secondaryRamp: palette.PURPLE_RAMP,
-      secondaryWeights: [0, 0, 0, 0.1, 0.5],
-      outline: palette.GREEN_OUTLINE,
-    },
-  })) {
-    addHairs(scene, petiole, { count: petiole.length * 0.6, length: 6 });
-  }
+  addLeaves(scene, stem);
   for (const { nodeIndex, position, length, tilt } of FLOWERS) {
-    addMallowFlower(scene, addPedicel(scene, stem.getNode(nodeIndex), parsePath(position)[0], tilt), length);
+    addMallowFlower(scene, addPedicel(scene, stem.getNode(nodeIndex), parsePoint(position), tilt), length);
   }
   for (const { nodeIndex, positions } of BUDS) {
     for (const end of parsePath(positions)) addMallowBud(scene, addPedicel(scene, stem.getNode(nodeIndex), end, 0.1));
   }
-  for (const end of parsePath("490,846,50 430,858,70"))
+  for (const end of parsePath("490,846,50 430,858,70")) {
     addMallowFruit(scene, addPedicel(scene, stem.getNode(1), end, 1.4), 25);
+  }
   addMallowFruit(scene, addPedicel(scene, new Vector3(820, 1146, -40), new Vector3(930, 1020, 0), 2.6), 78);
 }
 

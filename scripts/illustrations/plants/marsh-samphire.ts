@@ -1,49 +1,15 @@
 import { type Curve, type PathInput, createCurve } from "../geometry/curve";
 import { movePoint, rotateFrame } from "../geometry/frame";
-import { interpolateValues } from "../geometry/interpolation";
 import { createRandom } from "../geometry/random";
 import { addOvoid } from "../organs/fruit";
+import { addJointedStem } from "../organs/jointedStem";
 import * as palette from "../organs/palette";
-import { type RevolvedStyle, addRevolvedSurface } from "../organs/revolvedSurface";
 import { addRoots } from "../organs/roots";
 import { addStem } from "../organs/stem";
-import { type ColorRamp, createRamp } from "../rendering/color";
-import type { PlantIllustration, Scene, Surface } from "../rendering/scene";
+import { createRamp } from "../rendering/color";
+import type { PlantIllustration, Scene } from "../rendering/scene";
 
-type JointedStemOptions = {
-  curve: Curve;
-  segmentCount: number;
-  radius: number;
-  ramp?: ColorRamp;
-};
-
-const GREEN_RAMP = createRamp("#eaf5c0 #a9d070 #6aa648 #3a7638 #1c4426");
 const RED_RAMP = createRamp("#fad8b0 #e8906c #cc5048 #932c38 #521828");
-const SEGMENT: Omit<RevolvedStyle, "profile"> = {
-  secondaryRamp: createRamp("#fbf8cc #e2e490 #b8c460 #7c9440 #44602a"),
-  secondaryWeights: [0, 0, 0.05, 0.2, 0.9],
-  outline: { color: "#22361a", width: 1.1 },
-  gloss: 0.4,
-  hatchOpacity: 0.25,
-  shadowStrength: 0.7,
-};
-/** Pairs of axial fraction and radius multiplier. */
-const SEGMENT_PROFILE = [
-  [0, 0.62],
-  [0.25, 0.86],
-  [0.6, 1],
-  [0.84, 1.02],
-  [1, 0.82],
-];
-const TIP_PROFILE = [
-  [0, 0.66],
-  [0.3, 0.96],
-  [0.65, 0.86],
-  [0.92, 0.46],
-  [1, 0],
-];
-const SEGMENT_OVERLAP = 1.22;
-const RADIUS_SCALES = [0.9, 1, 1, 0.8];
 const MAIN_SEGMENT_COUNT = 17;
 const BRANCH_SEGMENT_LENGTH = 46;
 /** Opposite branches at a joint of the main stem; `twigJoints` are the joints of each branch that fork again. */
@@ -74,25 +40,11 @@ const BRANCH_PAIRS = [
     twigJoints: [],
   },
 ];
-
-function addJointedStem(
-  scene: Scene,
-  { curve, segmentCount, radius, ramp = GREEN_RAMP }: JointedStemOptions,
-): Surface[] {
-  return Array.from({ length: segmentCount }, (_, index) => {
-    const origin = curve.getPoint(index / segmentCount);
-    const axis = curve.getPoint((index + 1) / segmentCount).sub(origin);
-    const length = axis.length() * SEGMENT_OVERLAP;
-    const isTip = index === segmentCount - 1;
-    const radiusRatio = (radius * interpolateValues(RADIUS_SCALES, index / (segmentCount - 1))) / length;
-    const profile = (isTip ? TIP_PROFILE : SEGMENT_PROFILE)
-      .map(([axial, scale]) => `${axial},${scale * radiusRatio}`)
-      .join(" ");
-    const lobes = isTip ? undefined : { count: 2, depth: 0.15, isPointed: true };
-    const toneOffset = createRandom(origin)(-0.03, 0.03) + 0.06 - (0.12 * index) / segmentCount;
-    return addRevolvedSurface(scene, { ...SEGMENT, origin, axis, length, profile, lobes, ramp, toneOffset }).surface;
-  });
-}
+const FLOWERS = [
+  { u: 0.42, v: 0.5, radius: 13 },
+  { u: 0.27, v: 0.41, radius: 9 },
+  { u: 0.27, v: 0.59, radius: 9 },
+];
 
 function addTwigPair(scene: Scene, parent: Curve, t: number, length: number): void {
   const origin = parent.getPoint(t);
@@ -118,11 +70,7 @@ function addBranch(scene: Scene, path: PathInput, twigJoints: number[]): void {
 function addSpikeDetail(scene: Scene): void {
   const curve = createCurve("1080,1146 1090,1010 1112,880");
   for (const surface of addJointedStem(scene, { curve, segmentCount: 4, radius: 42 })) {
-    for (const [u, v, radius] of [
-      [0.42, 0.5, 13],
-      [0.27, 0.41, 9],
-      [0.27, 0.59, 9],
-    ]) {
+    for (const { u, v, radius } of FLOWERS) {
       const center = surface.getPoint(u, v);
       const axis = center.clone().sub(surface.getPoint(u, v - 0.5));
       const { apex } = addOvoid(scene, {

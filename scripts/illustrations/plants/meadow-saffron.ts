@@ -12,6 +12,8 @@ import { addStem } from "../organs/stem";
 import { createRamp } from "../rendering/color";
 import type { PlantIllustration, Scene, StrokeStyle } from "../rendering/scene";
 
+type FlowerPlacement = { path: string; length: number; elevations: [number, number]; tilt: number };
+
 const LILAC_RAMP = createRamp("#fceef6 #eec2e0 #d896c6 #ae68a2 #723c6e");
 const LILAC_OUTLINE: StrokeStyle = { color: "#50284e", width: 1.1 };
 const LEAF: BladeStyle = {
@@ -68,7 +70,16 @@ const TEPAL: BladeStyle = {
   undulation: 0.08,
   toneOffset: 0.04,
 };
-const FLOWERS: { path: string; length: number; elevations: [number, number]; tilt: number }[] = [
+const PERIANTH_TUBE = {
+  ramp: palette.WHITE_RAMP,
+  secondaryRamp: LILAC_RAMP,
+  secondaryWeights: [0, 0, 0.35],
+  outline: LILAC_OUTLINE,
+  hatchOpacity: 0.2,
+};
+const ANTHER = { antherRadius: 7, antherRamp: createRamp("#ffe9a0 #fbc040 #f09a20 #c06c14 #7a400c") };
+const STIGMA = { antherRadius: 3.4, antherRamp: palette.WHITE_RAMP };
+const FLOWERS: FlowerPlacement[] = [
   { path: "906,960 896,680 922,370,10", length: 256, elevations: [38, 58], tilt: 0.95 },
   { path: "912,960,4 950,810,30 1014,690,60", length: 190, elevations: [56, 88], tilt: 0 },
   { path: "900,960,4 872,850,20 808,740,40", length: 170, elevations: [72, 102], tilt: 0 },
@@ -102,55 +113,23 @@ function addSpringPlant(scene: Scene): void {
   addCorm(scene, new Vector3(376, 1100, 30), 186);
 }
 
-function addAutumnPlant(scene: Scene): void {
-  const tube = {
-    ramp: palette.WHITE_RAMP,
-    secondaryRamp: LILAC_RAMP,
-    secondaryWeights: [0, 0, 0.35],
-    outline: LILAC_OUTLINE,
-    hatchOpacity: 0.2,
-  };
-  for (const { path, length, elevations, tilt } of FLOWERS) {
-    const attachment = tiltTowardsViewer(
-      getTipAttachment(addStem(scene, { ...tube, path, radii: [10, 8, 8, 10] })),
-      tilt,
-    );
-    const ring = { ...attachment, count: 3, baseRadius: 7, jitter: 2 };
-    addWhorl(scene, { ...ring, blade: TEPAL, length, elevations });
-    addWhorl(scene, {
-      ...ring,
-      blade: TEPAL,
-      length: length * 0.92,
-      elevations: [elevations[0] + 5, elevations[1]],
-      baseRadius: 3,
-      phase: 0.5,
-    });
-    // The tepals hide the stamens and styles in side view.
-    if (tilt === 0) continue;
-    addStamens(scene, {
-      ...ring,
-      count: 6,
-      phase: 0.3,
-      length: length * 0.5,
-      elevations: [64, 66],
-      antherRadius: 7,
-      antherRamp: createRamp("#ffe9a0 #fbc040 #f09a20 #c06c14 #7a400c"),
-    });
-    addStamens(scene, {
-      ...ring,
-      length: length * 0.68,
-      elevations: [84, 88],
-      antherRadius: 3.4,
-      antherRamp: palette.WHITE_RAMP,
-    });
-  }
-  addCorm(scene, new Vector3(904, 1100, 6), 170);
+function addAutumnFlower(scene: Scene, { path, length, elevations, tilt }: FlowerPlacement): void {
+  const tube = addStem(scene, { ...PERIANTH_TUBE, path, radii: [10, 8, 8, 10] });
+  const ring = { ...tiltTowardsViewer(getTipAttachment(tube), tilt), count: 3, baseRadius: 7, jitter: 2 };
+  const innerRing = { ...ring, baseRadius: 3, phase: 0.5, length: length * 0.92 };
+  addWhorl(scene, { ...ring, blade: TEPAL, length, elevations });
+  addWhorl(scene, { ...innerRing, blade: TEPAL, elevations: [elevations[0] + 5, elevations[1]] });
+  // The tepals hide the stamens and styles in side view.
+  if (tilt === 0) return;
+  addStamens(scene, { ...ring, ...ANTHER, count: 6, phase: 0.3, length: length * 0.5, elevations: [64, 66] });
+  addStamens(scene, { ...ring, ...STIGMA, length: length * 0.68, elevations: [84, 88] });
 }
 
 /** Two separate plants, because the leaves die back months before the flowers appear. */
 function composeScene(scene: Scene): void {
   addSpringPlant(scene);
-  addAutumnPlant(scene);
+  for (const flower of FLOWERS) addAutumnFlower(scene, flower);
+  addCorm(scene, new Vector3(904, 1100, 6), 170);
 }
 
 export default { composeScene, thumbnailRegion: { left: 40, top: 150, size: 656 } } satisfies PlantIllustration;

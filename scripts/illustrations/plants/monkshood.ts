@@ -1,5 +1,5 @@
 import { Vector3 } from "three";
-import { parsePath } from "../geometry/curve";
+import { parsePoint } from "../geometry/curve";
 import { createDirection } from "../geometry/frame";
 import { addStalk } from "../organs/attachment";
 import type { BladeStyle } from "../organs/blade/bladeStyle";
@@ -32,20 +32,20 @@ const SEGMENT: BladeStyle = {
   toneOffset: 0.2,
 };
 const LEAVES = [
-  { stemFraction: 0.06, path: "420,990,20 290,950,40", length: 246, leafletCount: 7 },
-  { stemFraction: 0.15, path: "600,916,10 704,890,30", length: 225, leafletCount: 7 },
-  { stemFraction: 0.28, path: "430,730,-60 300,640,-90", length: 225, leafletCount: 5 },
-  { stemFraction: 0.36, path: "620,680,-70 740,636,-110", length: 185, leafletCount: 5 },
+  { t: 0.06, path: "420,990,20 290,950,40", length: 246, leafletCount: 7 },
+  { t: 0.15, path: "600,916,10 704,890,30", length: 225, leafletCount: 7 },
+  { t: 0.28, path: "430,730,-60 300,640,-90", length: 225, leafletCount: 5 },
+  { t: 0.36, path: "620,680,-70 740,636,-110", length: 185, leafletCount: 5 },
 ];
 const FLOWERS = [
-  { stemFraction: 0.42, offset: "-6,-40,80", yaw: -28, height: 124 },
-  { stemFraction: 0.48, offset: "70,-66,20", yaw: 72, height: 126 },
-  { stemFraction: 0.53, offset: "-66,-70,20", yaw: -76, height: 124 },
-  { stemFraction: 0.61, offset: "14,-36,80", yaw: 34, height: 114 },
-  { stemFraction: 0.66, offset: "72,-62,-10", yaw: 88, height: 108 },
-  { stemFraction: 0.7, offset: "-54,-58,10", yaw: -70, height: 106 },
-  { stemFraction: 0.78, offset: "0,-28,60", yaw: -36, height: 88 },
-  { stemFraction: 0.81, offset: "52,-46,0", yaw: 76, height: 82 },
+  { t: 0.42, offset: "-6,-40,80", yaw: -28, height: 124 },
+  { t: 0.48, offset: "70,-66,20", yaw: 72, height: 126 },
+  { t: 0.53, offset: "-66,-70,20", yaw: -76, height: 124 },
+  { t: 0.61, offset: "14,-36,80", yaw: 34, height: 114 },
+  { t: 0.66, offset: "72,-62,-10", yaw: 88, height: 108 },
+  { t: 0.7, offset: "-54,-58,10", yaw: -70, height: 106 },
+  { t: 0.78, offset: "0,-28,60", yaw: -36, height: 88 },
+  { t: 0.81, offset: "52,-46,0", yaw: 76, height: 82 },
 ];
 const TUBER: RevolvedStyle = {
   profile: "0,0.03 0.07,0.12 0.2,0.15 0.45,0.095 0.72,0.035 1,0.004",
@@ -82,9 +82,9 @@ function addBuds(scene: Scene, stem: Stem): void {
 
 function addFlowers(scene: Scene, stem: Stem): void {
   const bract = { ...GREEN_SEPAL, aspectRatio: 0.16, toneOffset: 0.25 };
-  for (const { stemFraction, offset, yaw, height } of FLOWERS) {
-    const start = stem.getPoint(stemFraction);
-    const origin = parsePath(offset)[0].add(start);
+  for (const { t, offset, yaw, height } of FLOWERS) {
+    const start = stem.getPoint(t);
+    const origin = parsePoint(offset).add(start);
     addStalk(scene, { start, end: origin, radii: [3, 3, 4.4], arch: -0.05 });
     addLeaf(scene, { blade: bract, origin: start, axis: createDirection(yaw), length: height * 0.5 });
     addHoodedFlower(scene, { ...SEPAL_STYLE, origin, yaw, height, lean: yaw * 0.12 });
@@ -121,9 +121,9 @@ function composeScene(scene: Scene): void {
     toneOffset: 0.08,
     cutBase: "solid",
   });
-  for (const { stemFraction, path, length, leafletCount } of LEAVES) {
+  for (const { t, path, length, leafletCount } of LEAVES) {
     addPalmateLeaf(scene, {
-      path: [stem.getPoint(stemFraction), path],
+      path: [stem.getPoint(t), path],
       stalk: { radii: [5.4, 4, 3.6] },
       leaflet: { blade: SEGMENT, length, twist: 16, droop: 0.06 },
       leafletCount,

@@ -14,12 +14,7 @@ import { addStemSegment } from "../organs/stemSegment";
 import { createRamp } from "../rendering/color";
 import type { PlantIllustration, Scene } from "../rendering/scene";
 
-type Ray = {
-  start: Vector3;
-  degrees: number;
-  length: number;
-  forkCount: number;
-};
+type Ray = { start: Vector3; degrees: number; length: number; forkCount: number };
 
 const LIME_RAMP = createRamp("#f6f6c0 #cfdc78 #9cba4c #628a38 #345226");
 const STEM = { outline: palette.GREEN_OUTLINE, secondaryRamp: palette.RED_BARK_RAMP, secondaryWeights: [0.7, 0.2, 0] };
@@ -111,7 +106,7 @@ function addRay(scene: Scene, { start, degrees, length, forkCount }: Ray): void 
 function addShoot(scene: Scene, { path, radius, nodeCount, ...ray }: (typeof SHOOTS)[number]): void {
   const isMainStem = ray.forkCount > 1;
   const leaf = { ...LEAF, length: LEAF.length * (isMainStem ? 1.1 : 0.8) };
-  const { stem } = addLeafyShoot(scene, {
+  const stem = addLeafyShoot(scene, {
     stem: { ...STEM, path, radii: [radius, radius * 0.65], cutBase: isMainStem ? "solid" : undefined },
     leaf,
     arrangement: "alternate",

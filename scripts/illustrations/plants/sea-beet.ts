@@ -8,7 +8,7 @@ import { addFlower } from "../organs/flower";
 import { addLeaf } from "../organs/leaf";
 import { addLongitudinalStrokes } from "../organs/markings";
 import * as palette from "../organs/palette";
-import { type LeafPlacement, addPlacedLeaves } from "../organs/placedLeaves";
+import { type LeafPlacement, addStalkedLeaves } from "../organs/stalkedLeaf";
 import { type Stem, type StemStyle, addStem } from "../organs/stem";
 import { addTaproot } from "../organs/taproot";
 import { createRamp } from "../rendering/color";
@@ -128,7 +128,7 @@ function composeScene(scene: Scene): void {
     lateralCount: 5,
     lateralLength: 56,
   });
-  addPlacedLeaves(scene, root, {
+  addStalkedLeaves(scene, root, {
     blade: LEAF,
     placements: BASAL_LEAVES,
     petiole: STALK,

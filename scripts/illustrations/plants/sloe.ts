@@ -6,20 +6,16 @@ import { BASE_LEAF, WHITE_PETAL } from "../organs/blade/presets";
 import { PROFILES } from "../organs/blade/profiles";
 import { type FlowerStyle, addFlower } from "../organs/flower";
 import { type OvoidStyle, addBerry, addOvoid } from "../organs/fruit";
+import { addDrupeSection } from "../organs/fruitSection";
 import { addRaceme } from "../organs/inflorescence";
 import { type LeafStyle, addLeaf } from "../organs/leaf";
 import * as palette from "../organs/palette";
-import { addSection } from "../organs/section";
 import { type Stem, type StemStyle, addStem } from "../organs/stem";
 import { createRamp } from "../rendering/color";
 import type { PlantIllustration, Scene } from "../rendering/scene";
 
 /** The leaves and fruit at stem fraction `t`; angles are degrees clockwise from up. */
-type Spur = {
-  t: number;
-  leafAngles?: number[];
-  fruitAngles?: number[];
-};
+type Spur = { t: number; leafAngles?: number[]; fruitAngles?: number[] };
 
 const BARK: StemStyle = {
   ramp: createRamp("#b5a9a0 #726560 #4a3e3c #2d2426 #171214"),
@@ -55,6 +51,7 @@ const BLOSSOM: FlowerStyle = {
   stamens: { count: 20, lengthRatio: 0.62, antherRatio: 0.04, antherRamp: palette.YELLOW_RAMP },
   styleCount: 1,
 };
+const BUD = { ramp: palette.WHITE_RAMP, secondaryRamp: palette.STEM_RAMP, secondaryWeights: [1, 1, 0, 0, 0] };
 const BRANCH_SPURS: Spur[] = [
   { t: 0.09, leafAngles: [168] },
   { t: 0.24, leafAngles: [345], fruitAngles: [178] },
@@ -65,9 +62,9 @@ const BRANCH_SPURS: Spur[] = [
   { t: 0.83, leafAngles: [98] },
   { t: 0.87, leafAngles: [8] },
 ];
-const SIDE_SHOOTS: { node: number; path: string; spurs: Spur[] }[] = [
+const SIDE_SHOOTS: { nodeIndex: number; path: string; spurs: Spur[] }[] = [
   {
-    node: 1,
+    nodeIndex: 1,
     path: "166,570 142,458 70,268",
     spurs: [
       { t: 0.28, leafAngles: [327], fruitAngles: [232] },
@@ -75,7 +72,7 @@ const SIDE_SHOOTS: { node: number; path: string; spurs: Spur[] }[] = [
     ],
   },
   {
-    node: 2,
+    nodeIndex: 2,
     path: "420,690 500,752 668,878",
     spurs: [
       { t: 0.34, leafAngles: [182], fruitAngles: [190] },
@@ -83,7 +80,7 @@ const SIDE_SHOOTS: { node: number; path: string; spurs: Spur[] }[] = [
     ],
   },
   {
-    node: 3,
+    nodeIndex: 3,
     path: "440,380 404,262 326,56",
     spurs: [
       { t: 0.3, leafAngles: [292], fruitAngles: [250] },
@@ -92,7 +89,7 @@ const SIDE_SHOOTS: { node: number; path: string; spurs: Spur[] }[] = [
     ],
   },
   {
-    node: 4,
+    nodeIndex: 4,
     path: "700,530 790,626 872,690 1050,838",
     spurs: [
       { t: 0.22, leafAngles: [176], fruitAngles: [205] },
@@ -101,12 +98,8 @@ const SIDE_SHOOTS: { node: number; path: string; spurs: Spur[] }[] = [
       { t: 0.68, leafAngles: [62, 102] },
     ],
   },
-  {
-    node: 5,
-    path: "756,240 700,60",
-    spurs: [{ t: 0.32, leafAngles: [298], fruitAngles: [70] }],
-  },
-  { node: 6, path: "950,360 1060,520", spurs: [{ t: 0.42, leafAngles: [104] }] },
+  { nodeIndex: 5, path: "756,240 700,60", spurs: [{ t: 0.32, leafAngles: [298], fruitAngles: [70] }] },
+  { nodeIndex: 6, path: "950,360 1060,520", spurs: [{ t: 0.42, leafAngles: [104] }] },
 ];
 
 function addSpur(scene: Scene, stem: Stem, { t, leafAngles = [], fruitAngles = [] }: Spur): void {
@@ -130,21 +123,9 @@ function addFloweringTwig(scene: Scene): void {
   const twig = addStem(scene, { ...BARK, path, radii: [9, 8, 6.5, 5, 0.4], cutBase: "solid" });
   addStem(scene, { ...BARK, path: [twig.getPoint(0.12), "122,1030 92,950"], radii: [5.5, 4, 0.3] });
   const pedicels = { pedicelLengths: [40, 44, 40, 20], pedicelRadius: 2, angles: [75] };
-  for (const tip of addRaceme(scene, twig, {
-    ...pedicels,
-    arrangement: "alternate",
-    nodeCount: 8,
-    range: [0.2, 0.8],
-  })) {
-    if (tip.fraction > 0.8)
-      addBerry(scene, {
-        ...tip,
-        radius: 13,
-        ramp: palette.WHITE_RAMP,
-        secondaryRamp: palette.STEM_RAMP,
-        secondaryWeights: [1, 1, 0, 0, 0],
-        toneOffset: -0.15,
-      });
+  const tips = addRaceme(scene, twig, { ...pedicels, arrangement: "alternate", nodeCount: 8, range: [0.2, 0.8] });
+  for (const tip of tips) {
+    if (tip.fraction > 0.8) addBerry(scene, { ...BUD, ...tip, radius: 13, toneOffset: -0.15 });
     else addFlower(scene, { ...BLOSSOM, ...tiltTowardsViewer(tip, 3.5), origin: tip.origin.setZ(16), radius: 56 });
   }
 }
@@ -155,11 +136,9 @@ function addHalvedSloe(scene: Scene, center: Vector3): void {
     { extent: 0.92, ramp: palette.BRIGHT_LEAF_RAMP, tone: 0.28 },
     { extent: 1, ramp: BLOOM_RAMP, tone: 0.72 },
   ];
-  const face = addSection(scene, { ...SLOE, center, axis, radius: 92, layers });
   const blotches = { ramp: palette.RED_BARK_RAMP, size: 4, coverage: 0.35 };
-  const stone = { radius: 46, elongation: 1.25, radiusScales: [1, 1, 0.8], blotches, toneOffset: -0.2 };
-  addOvoid(scene, { ...stone, center, axis, ramp: palette.BROWN_RAMP });
-  addStem(scene, { path: [face.getPoint(0.98, 0.5), face.getPoint(1.4, 0.49)], radii: [5, 4.4] });
+  const stone = { radius: 46, elongation: 1.25, radiusScales: [1, 1, 0.8], blotches };
+  addDrupeSection(scene, { ...SLOE, center, axis, radius: 92, layers, stone });
 }
 
 function composeScene(scene: Scene): void {
@@ -167,7 +146,7 @@ function composeScene(scene: Scene): void {
   const branch = addStem(scene, { ...BARK, path, radii: [15, 14, 12, 10, 7, 0.5], cutBase: "solid" });
   for (const spur of BRANCH_SPURS) addSpur(scene, branch, spur);
   for (const shoot of SIDE_SHOOTS) {
-    const shootPath = [branch.getNode(shoot.node), shoot.path];
+    const shootPath = [branch.getNode(shoot.nodeIndex), shoot.path];
     const stem = addStem(scene, { ...BARK, path: shootPath, radii: [8, 7, 5.5, 0.3], baseFlare: 0.4 });
     for (const spur of shoot.spurs) addSpur(scene, stem, spur);
   }

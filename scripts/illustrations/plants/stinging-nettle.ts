@@ -6,10 +6,10 @@ import type { BladeStyle } from "../organs/blade/bladeStyle";
 import { BASE_LEAF, GREEN_SEPAL } from "../organs/blade/presets";
 import { type ClusteredSpikeStyle, addSpikeClusters } from "../organs/clusteredSpike";
 import { addHairRow, createTubeRow } from "../organs/hairRow";
-import { addHairs } from "../organs/hairs";
+import { addHairs, addHairyStem } from "../organs/hairs";
 import { addLeaf } from "../organs/leaf";
 import * as palette from "../organs/palette";
-import { type LeafPlacement, addPlacedLeaves } from "../organs/placedLeaves";
+import { type LeafPlacement, addStalkedLeaves } from "../organs/stalkedLeaf";
 import { type Stem, type StemStyle, addStem } from "../organs/stem";
 import { addStemSegment } from "../organs/stemSegment";
 import { createRamp } from "../rendering/color";
@@ -22,6 +22,7 @@ const STEM: StemStyle = {
   outline: palette.GREEN_OUTLINE,
   cutBase: "fleshy",
 };
+const STEM_HAIRS = [{ density: 0.9, length: 14, color: "#4c5a38", width: 0.95 }];
 const LEAF: BladeStyle = {
   ...BASE_LEAF,
   profile: "0,0 -0.07,0.22 -0.075,0.56 0.06,0.9 0.27,1 0.52,0.74 0.76,0.32 0.89,0.11 1,0",
@@ -66,19 +67,18 @@ const YOUNG_LEAVES: LeafPlacement[] = [
   { nodeIndex: 4, midrib: "972,664,110 988,620,114 1016,582,110", roll: [25] },
 ];
 const STINGING_HAIR = { color: "#f7f9e4", width: 1.05, opacity: 0.7, slant: 0.9 };
-const TASSEL: ClusteredSpikeStyle = {
+const PANICLE: ClusteredSpikeStyle = {
   spacing: 10,
   startFraction: 0.2,
   clusterSize: 3,
   budRadii: [3.8, 3.6, 2.6],
   ramp: createRamp("#f4f4cc #d2dc94 #a2b664 #6c8442 #3d5026"),
 };
-const TASSEL_PATHS = ["0,0 32,-4,50 62,36,100 72,120,120", "0,0 18,10,40 32,54,70 30,104,80"];
+const PANICLE_PATHS = ["0,0 32,-4,50 62,36,100 72,120,120", "0,0 18,10,40 32,54,70 30,104,80"];
 
 function addShoot(scene: Scene, path: string, radii: number[], blade: BladeStyle, placements: LeafPlacement[]): Stem {
-  const stem = addStem(scene, { ...STEM, path, radii, hasNodes: true });
-  addHairs(scene, stem, { count: stem.length * 0.6, length: 11, color: "#4c5a38", width: 0.95 });
-  for (const leaf of addPlacedLeaves(scene, stem, { blade, placements, petioleRadiusRatios: [0.016, 0.012] })) {
+  const stem = addHairyStem(scene, { ...STEM, path, radii, hasNodes: true }, STEM_HAIRS);
+  for (const leaf of addStalkedLeaves(scene, stem, { blade, placements, petioleRadiusRatios: [0.016, 0.012] })) {
     addHairs(scene, leaf.petiole, { count: 40, length: 9, color: "#4c5a38", width: 0.85 });
     addHairs(scene, leaf.blade, { ...STINGING_HAIR, count: leaf.blade.length * 0.45, length: 8 });
   }
@@ -95,15 +95,16 @@ function addShoot(scene: Scene, path: string, radii: number[], blade: BladeStyle
   return stem;
 }
 
-function addTassels(scene: Scene, node: Vector3, scale: number): void {
+function addPendentPanicles(scene: Scene, node: Vector3, scale: number): void {
   const getRandom = createRandom(node);
   for (const sign of [-1, 1]) {
-    for (const offsets of TASSEL_PATHS) {
+    for (const offsets of PANICLE_PATHS) {
       const stretch = new Vector3(sign * getRandom(0.9, 1.2), getRandom(0.85, 1.2), 1).multiplyScalar(scale);
       const path = parsePath(offsets).map((offset) => offset.multiply(stretch).add(node));
       const branch = [path[2], offsetPoint(path[2], sign * 18, 14, 6), offsetPoint(path[2], sign * 28, 44, 10)];
-      for (const axis of [path, branch])
-        addSpikeClusters(scene, addStem(scene, { path: axis, radii: [1.6, 1] }), TASSEL);
+      for (const axis of [path, branch]) {
+        addSpikeClusters(scene, addStem(scene, { path: axis, radii: [1.6, 1] }), PANICLE);
+      }
     }
   }
 }
@@ -125,7 +126,7 @@ function composeScene(scene: Scene): void {
     LEAF,
     FLOWERING_LEAVES,
   );
-  [1.1, 1, 0.72].forEach((scale, index) => addTassels(scene, stem.getNode(index + 2), scale));
+  [1.1, 1, 0.72].forEach((scale, index) => addPendentPanicles(scene, stem.getNode(index + 2), scale));
   addShoot(
     scene,
     "930,1140,100 944,934,100 954,812,100 963,726,100 967,678,100",

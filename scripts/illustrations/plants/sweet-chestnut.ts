@@ -6,9 +6,9 @@ import { BASE_LEAF } from "../organs/blade/presets";
 import { createToothedProfile } from "../organs/blade/toothedProfile";
 import { type HuskPlacement, type HuskStyle, addHusk } from "../organs/husk";
 import { addUmbel } from "../organs/inflorescence";
-import { addStalkedLeaf } from "../organs/leaf";
 import { type NutOptions, type NutStyle, addNut } from "../organs/nut";
 import * as palette from "../organs/palette";
+import { addStalkedLeaf } from "../organs/stalkedLeaf";
 import { addStem } from "../organs/stem";
 import { type ColorRamp, createRamp } from "../rendering/color";
 import { computeShade } from "../rendering/lighting";
@@ -52,27 +52,23 @@ const HUSK: HuskStyle = {
   spinesPerValve: 64,
 };
 const SPINE_OUTLINE: StrokeStyle = { color: "#39421a", width: 0.5, opacity: 0.75 };
-const TASSEL_OUTLINE: StrokeStyle = { color: "#6a5236", width: 0.5 };
+const STYLE_OUTLINE: StrokeStyle = { color: "#6a5236", width: 0.5 };
 const SPINES_PER_TUFT = 5;
 const LEAVES = [
-  { node: 1, midrib: "196,290,-20 150,490,-10 160,750,-40", roll: [-10, 22] },
-  { node: 2, midrib: "360,212,-20 560,138,-10 830,116,-50", roll: [20, 34] },
-  { node: 3, midrib: "436,370,-90 390,580,-100 420,830,-150", roll: [5, -20] },
-  { node: 4, midrib: "640,316,-40 880,270,-30 1146,320,-60", roll: [5, -18] },
-  { node: 5, midrib: "760,440,-50 960,580,-40 1110,830,-70", roll: [-10, 18] },
+  { nodeIndex: 1, midrib: "196,290,-20 150,490,-10 160,750,-40", roll: [-10, 22] },
+  { nodeIndex: 2, midrib: "360,212,-20 560,138,-10 830,116,-50", roll: [20, 34] },
+  { nodeIndex: 3, midrib: "436,370,-90 390,580,-100 420,830,-150", roll: [5, -20] },
+  { nodeIndex: 4, midrib: "640,316,-40 880,270,-30 1146,320,-60", roll: [5, -18] },
+  { nodeIndex: 5, midrib: "760,440,-50 960,580,-40 1110,830,-70", roll: [-10, 18] },
 ];
 
 function addChestnut(scene: Scene, placement: Omit<NutOptions, "profile" | "scarExtent">): void {
   const tip = addNut(scene, { ...NUT, ...placement });
-  const tassel = { rayCount: 7, rayLength: placement.length * 0.17, rayRadius: 1.9, spread: 38 };
-  addUmbel(scene, {
-    ...tip,
-    ...tassel,
-    stalk: { ramp: palette.IVORY_RAMP, toneOffset: -0.2, outline: TASSEL_OUTLINE },
-  });
+  const styles = { rayCount: 7, rayLength: placement.length * 0.17, rayRadius: 1.9, spread: 38 };
+  addUmbel(scene, { ...tip, ...styles, stalk: { ramp: palette.IVORY_RAMP, toneOffset: -0.2, outline: STYLE_OUTLINE } });
 }
 
-function addBur(scene: Scene, placement: HuskPlacement, ramp: ColorRamp): void {
+function addSpinyHusk(scene: Scene, placement: HuskPlacement, ramp: ColorRamp): void {
   for (const { origin, axis } of addHusk(scene, { ...HUSK, ...placement })) {
     if (axis.z < -0.7) continue;
     const getRandom = createRandom(origin);
@@ -87,8 +83,12 @@ function addBur(scene: Scene, placement: HuskPlacement, ramp: ColorRamp): void {
   }
 }
 
-function addOpenBur(scene: Scene, center: Vector3): void {
-  addBur(scene, { center, axis: createDirection(10, 2.2), radius: 122, opening: 35, phase: 0.12 }, palette.AUTUMN_RAMP);
+function addOpenHusk(scene: Scene, center: Vector3): void {
+  addSpinyHusk(
+    scene,
+    { center, axis: createDirection(10, 2.2), radius: 122, opening: 35, phase: 0.12 },
+    palette.AUTUMN_RAMP,
+  );
   for (const side of [-1, 0, 1]) {
     const origin = offsetPoint(center, side * 36 - 14, 84 + side * 6, side ? -44 : -4);
     addChestnut(scene, {
@@ -111,16 +111,21 @@ function composeScene(scene: Scene): void {
     hasRoundedTip: true,
     cutBase: "solid",
   });
-  for (const { node, ...leaf } of LEAVES) {
-    addStalkedLeaf(scene, { ...BLADE, ...leaf, petiolePath: [twig.getNode(node)], petiole: { radii: [5, 3.4, 2] } });
+  for (const { nodeIndex, ...leaf } of LEAVES) {
+    addStalkedLeaf(scene, {
+      ...BLADE,
+      ...leaf,
+      petiolePath: [twig.getNode(nodeIndex)],
+      petiole: { radii: [5, 3.4, 2] },
+    });
   }
   addStem(scene, { ...bark, path: [twig.getNode(4), "620,400,50 640,480,70"], radii: [7, 6] });
-  addBur(
+  addSpinyHusk(
     scene,
     { center: new Vector3(650, 540, 80), axis: createDirection(170), radius: 92, opening: 0 },
     palette.STEM_RAMP,
   );
-  addOpenBur(scene, new Vector3(740, 935, 100));
+  addOpenHusk(scene, new Vector3(740, 935, 100));
   addChestnut(scene, { origin: new Vector3(156, 1120, 0), axis: createDirection(-12, -0.25), length: 165 });
   addChestnut(scene, { origin: new Vector3(320, 1130, 0), axis: createDirection(14, -0.15), length: 160, roll: 125 });
 }

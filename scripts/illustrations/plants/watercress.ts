@@ -1,18 +1,17 @@
 import { Vector3 } from "three";
 import { type PathInput, parsePath } from "../geometry/curve";
-import { createDirection, movePoint, offsetPoint, transformPoint } from "../geometry/frame";
+import { createDirection, offsetPoint } from "../geometry/frame";
 import { type Attachment, addStalk, getTipAttachment, tiltTowardsViewer } from "../organs/attachment";
-import { addBlade } from "../organs/blade/blade";
 import type { BladeStyle } from "../organs/blade/bladeStyle";
-import { BASE_LEAF, GREEN_SEPAL, WHITE_PETAL } from "../organs/blade/presets";
-import { PROFILES } from "../organs/blade/profiles";
+import { BASE_LEAF, WHITE_PETAL } from "../organs/blade/presets";
 import { addPinnateLeaf } from "../organs/compoundLeaf";
 import { type FlowerStyle, addFlower } from "../organs/flower";
-import { addBerry, addOvoid } from "../organs/fruit";
+import { addBerry } from "../organs/fruit";
 import { addRaceme } from "../organs/inflorescence";
 import { addLeaf } from "../organs/leaf";
 import * as palette from "../organs/palette";
 import { addRoots } from "../organs/roots";
+import { addOpenSilique, addSilique } from "../organs/silique";
 import { type Stem, type StemStyle, addStem } from "../organs/stem";
 import { createRamp } from "../rendering/color";
 import type { PlantIllustration, Scene } from "../rendering/scene";
@@ -49,6 +48,8 @@ const FLOWER: FlowerStyle = {
   petalCount: 4,
   stamens: { count: 6, lengthRatio: 0.3, antherRatio: 0.05, antherRamp: palette.YELLOW_RAMP },
 };
+const SILIQUE = { ...STEM, radii: [2, 4.8, 5, 5, 4.4, 1.2], roughness: 0.1, rise: 0.24 };
+const ROOTS = { count: 9, length: 88, spread: 12, radius: 2.2, ramp: palette.WHITE_RAMP };
 /** Offsets of the open flowers from the shoot tip. */
 const FLOWER_OFFSETS = "-62,-8,20 -40,-52,10 -16,0,50 34,-12,45 70,-26,10 42,-62,5";
 const BUD_OFFSETS = "-8,-62,20 6,-68,10 -2,-46,30 12,-52,20";
@@ -74,20 +75,12 @@ function addCressLeaf(scene: Scene, path: PathInput, length: number, pairCount: 
   });
 }
 
-function addPod(scene: Scene, { origin, axis }: Attachment, length: number): void {
-  const path = [
-    origin,
-    movePoint(origin, axis, length / 2),
-    offsetPoint(movePoint(origin, axis, length * 0.92), 0, -length * 0.22),
-  ];
-  addStem(scene, { ...STEM, path, radii: [2, 4.8, 5, 5, 4.4, 1.2], outline: palette.FINE_OUTLINE, roughness: 0.1 });
-}
-
 function addInflorescence(scene: Scene, shoot: Stem, podCount: number): void {
   const range: [number, number] = [1 - (podCount * 17 + 36) / shoot.length, 1 - 50 / shoot.length];
   const pedicels = { nodeCount: podCount, range, angles: [82, 58], pedicelLengths: [42, 30], pedicelRadius: 1.5 };
-  for (const tip of addRaceme(scene, shoot, { ...pedicels, arrangement: "alternate" }))
-    addPod(scene, tip, 76 - 32 * tip.fraction);
+  for (const tip of addRaceme(scene, shoot, { ...pedicels, arrangement: "alternate" })) {
+    addSilique(scene, { ...SILIQUE, ...tip, length: 70 - 30 * tip.fraction });
+  }
   const apex = shoot.getPoint(1);
   const addPedicel = (offset: Vector3): Attachment =>
     getTipAttachment(
@@ -98,31 +91,11 @@ function addInflorescence(scene: Scene, shoot: Stem, podCount: number): void {
         arch: -0.05,
       }),
     );
-  for (const offset of parsePath(FLOWER_OFFSETS))
+  for (const offset of parsePath(FLOWER_OFFSETS)) {
     addFlower(scene, { ...FLOWER, ...tiltTowardsViewer(addPedicel(offset), 1.8), radius: 32 });
-  for (const offset of parsePath(BUD_OFFSETS))
+  }
+  for (const offset of parsePath(BUD_OFFSETS)) {
     addBerry(scene, { ...addPedicel(offset), radius: 5.5, elongation: 1.5, outline: palette.FINE_OUTLINE });
-}
-
-/** Adds an opened pod with its two rows of seeds. */
-function addPodDetail(scene: Scene, midrib: string): void {
-  const valve = addBlade(scene, {
-    ...GREEN_SEPAL,
-    midrib,
-    profile: PROFILES.linear,
-    aspectRatio: 0.19,
-    ramp: palette.UNDERSIDE_RAMP,
-    fold: 0,
-    arch: 0,
-    marginColor: "#5e8440",
-    marginOpacity: 0.9,
-  });
-  addStem(scene, { ...STEM, path: [valve.getPoint(0.01), valve.getPoint(-0.16)], radii: [4.5, 3] });
-  addStem(scene, { ...STEM, path: [valve.getPoint(0.99), valve.getPoint(1.06)], radii: [3, 2] });
-  for (let index = 0; index < 22; index++) {
-    const t = 0.1 + index * 0.037;
-    const center = transformPoint(valve.getPoint(t), valve.getFrame(t), 0, index % 2 ? 7 : -7, 3);
-    addOvoid(scene, { center, radius: 5.2, ramp: palette.BROWN_RAMP, outline: palette.FINE_OUTLINE });
   }
 }
 
@@ -145,15 +118,7 @@ function composeScene(scene: Scene): void {
   addCressLeaf(scene, [shoot.getNode(3), "250,555,-30 150,510,-20"], 80, 2);
   addInflorescence(scene, stem, 9);
   addInflorescence(scene, shoot, 4);
-  for (const index of [1, 2, 3])
-    addRoots(scene, {
-      origin: offsetPoint(stem.getNode(index), 0, 8),
-      count: 9,
-      length: 88,
-      spread: 12,
-      radius: 2.2,
-      ramp: palette.WHITE_RAMP,
-    });
+  for (const index of [1, 2, 3]) addRoots(scene, { ...ROOTS, origin: offsetPoint(stem.getNode(index), 0, 8) });
   addFlower(scene, {
     ...FLOWER,
     origin: new Vector3(1050, 145, 0),
@@ -161,7 +126,7 @@ function composeScene(scene: Scene): void {
     radius: 96,
     centerRatio: 0.11,
   });
-  addPodDetail(scene, "1050,1128 1095,1052 1118,965");
+  addOpenSilique(scene, "1050,1128 1095,1052 1118,965", STEM);
 }
 
 export default { composeScene, thumbnailRegion: { left: 170, top: 160, size: 520 } } satisfies PlantIllustration;

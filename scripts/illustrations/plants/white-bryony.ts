@@ -4,14 +4,16 @@ import { addStalk, getTipAttachment, tiltTowardsViewer } from "../organs/attachm
 import type { BladeStyle } from "../organs/blade/bladeStyle";
 import { BASE_LEAF, GREEN_SEPAL, WHITE_PETAL } from "../organs/blade/presets";
 import { type FlowerStyle, addFlower } from "../organs/flower";
-import { addBerry, addOvoid } from "../organs/fruit";
-import { addHairs } from "../organs/hairs";
+import { addBerry } from "../organs/fruit";
+import { addHairs, addHairyStem } from "../organs/hairs";
 import * as palette from "../organs/palette";
-import { addPlacedLeaves } from "../organs/placedLeaves";
-import { type Stem, type StemOptions, addStem } from "../organs/stem";
+import { addStalkedLeaves } from "../organs/stalkedLeaf";
+import { type Stem, addStem } from "../organs/stem";
 import { createRamp } from "../rendering/color";
 import type { PlantIllustration, Scene } from "../rendering/scene";
 
+const BRISTLES = [{ density: 0.8, length: 8 }];
+const BERRY = { toneOffset: -0.1, apexScar: { radius: 2.8, ramp: palette.BROWN_RAMP } };
 const LEAF: BladeStyle = {
   ...BASE_LEAF,
   profile:
@@ -79,14 +81,12 @@ const FLOWER: FlowerStyle = {
   centerRatio: 0.14,
 };
 
-function addBristlyStem(scene: Scene, options: StemOptions): Stem {
-  const stem = addStem(scene, options);
-  addHairs(scene, stem, { count: Math.round(stem.length * 0.8), length: 8 });
-  return stem;
-}
-
 function addLeaves(scene: Scene, stem: Stem): void {
-  const leaves = addPlacedLeaves(scene, stem, { blade: LEAF, placements: LEAVES, petioleRadiusRatios: [0.023, 0.015] });
+  const leaves = addStalkedLeaves(scene, stem, {
+    blade: LEAF,
+    placements: LEAVES,
+    petioleRadiusRatios: [0.023, 0.015],
+  });
   for (const { blade, petiole } of leaves) {
     addHairs(scene, petiole, { count: 120, length: 7 });
     addHairs(scene, blade, { count: Math.round(blade.length ** 2 / 40), length: 5, slant: 0.8, color: "#f0f2d8" });
@@ -98,33 +98,30 @@ function addClusters(scene: Scene, stem: Stem): void {
     const start = addStem(scene, { path: [stem.getNode(nodeIndex), path], radii: [3.6, 3] }).getPoint(1);
     for (const end of parsePath(tips)) {
       const tip = getTipAttachment(addStalk(scene, { start, end, radii: [2.2, 2.4] }));
-      const { apex } = addBerry(scene, { ...tip, ramp, radius: 39 - 3 * nodeIndex, toneOffset: -0.1 });
-      addOvoid(scene, { center: apex.origin, radius: 2.8, ramp: palette.BROWN_RAMP });
+      addBerry(scene, { ...BERRY, ...tip, ramp, radius: 39 - 3 * nodeIndex });
     }
   }
 }
 
 /** A separate sprig, because male flowers and berries are on different plants. */
 function addMaleFlowers(scene: Scene): void {
-  const start = addBristlyStem(scene, { path: "930,1150,-20 944,1100,-20 970,1050,-20", radii: [4.6, 4] }).getPoint(1);
+  const sprig = addHairyStem(scene, { path: "930,1150,-20 944,1100,-20 970,1050,-20", radii: [4.6, 4] }, BRISTLES);
+  const start = sprig.getPoint(1);
   for (const end of parsePath("862,984 1058,940,10")) {
     const pedicel = addStalk(scene, { start, end, radii: [3.2, 3], arch: -0.08 });
     addFlower(scene, { ...FLOWER, ...tiltTowardsViewer(getTipAttachment(pedicel), 2.4), radius: 92 });
   }
-  const budStalk = addBristlyStem(scene, { path: [start, "960,960,-40 944,880,-40"], radii: [3, 2.6] });
+  const budStalk = addHairyStem(scene, { path: [start, "960,960,-40 944,880,-40"], radii: [3, 2.6] }, BRISTLES);
   addBerry(scene, { ...getTipAttachment(budStalk), radius: 18, elongation: 1.2, toneOffset: -0.2 });
 }
 
 function composeScene(scene: Scene): void {
   const path = "150,1142 222,940 280,716 470,560 610,360 810,276 940,184 1010,150";
-  const stem = addBristlyStem(scene, {
-    path,
-    radii: [10, 9, 7, 5, 2.4],
-    ridgeCount: 5,
-    grooveCount: 5,
-    hasNodes: true,
-    cutBase: "solid",
-  });
+  const stem = addHairyStem(
+    scene,
+    { path, radii: [10, 9, 7, 5, 2.4], ridgeCount: 5, grooveCount: 5, hasNodes: true, cutBase: "solid" },
+    BRISTLES,
+  );
   addStem(scene, { path: "1008,151 1070,140 1124,112 1126,70 1090,60 1074,88 1096,98", radii: [2.4, 1.2] });
   for (const tendril of TENDRILS) {
     const axisPath = [stem.getNode(tendril.nodeIndex), tendril.path];

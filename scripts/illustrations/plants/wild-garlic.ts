@@ -6,10 +6,11 @@ import type { BladeStyle } from "../organs/blade/bladeStyle";
 import { BASE_LEAF, DRY_SEPAL, WHITE_PETAL } from "../organs/blade/presets";
 import { PROFILES } from "../organs/blade/profiles";
 import { type FlowerStyle, addFlower } from "../organs/flower";
-import { addLeaf, addStalkedLeaf } from "../organs/leaf";
+import { addLeaf } from "../organs/leaf";
 import * as palette from "../organs/palette";
 import { type RevolvedStyle, addRevolvedSurface } from "../organs/revolvedSurface";
 import { addRoots } from "../organs/roots";
+import { addStalkedLeaf } from "../organs/stalkedLeaf";
 import { addStem } from "../organs/stem";
 import { createRamp } from "../rendering/color";
 import type { PlantIllustration, Scene } from "../rendering/scene";
@@ -83,8 +84,9 @@ const FLOWER_OFFSETS =
 
 function addFlowerHead(scene: Scene, origin: Vector3): void {
   const bract = { ...DRY_SEPAL, ramp: palette.IVORY_RAMP, veinCount: 3 };
-  for (const degrees of [145, 205])
+  for (const degrees of [145, 205]) {
     addLeaf(scene, { blade: bract, origin, axis: createDirection(degrees, 0.3), length: 88 });
+  }
   for (const offset of parsePath(FLOWER_OFFSETS)) {
     const pedicel = addStalk(scene, { start: origin, end: offset.add(origin), radii: [2.3, 1.9, 2.6], arch: -0.03 });
     addFlower(scene, { ...FLOWER, ...tiltTowardsViewer(getTipAttachment(pedicel), 1.4), radius: 57 });

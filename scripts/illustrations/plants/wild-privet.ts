@@ -1,16 +1,16 @@
 import { Vector3 } from "three";
 import { createDirection, movePoint } from "../geometry/frame";
-import { interpolateValues } from "../geometry/interpolation";
 import { createRandom } from "../geometry/random";
 import { type Attachment, getTipAttachment, tiltTowardsViewer } from "../organs/attachment";
 import { BASE_LEAF, WHITE_PETAL } from "../organs/blade/presets";
-import { addFloret, addStamens, addWhorl } from "../organs/flower";
-import { addBerry, addOvoid } from "../organs/fruit";
-import { addRaceme } from "../organs/inflorescence";
+import { addFloret } from "../organs/floret";
+import { addStamens, addWhorl } from "../organs/flower";
+import { addBerry } from "../organs/fruit";
 import type { LeafStyle } from "../organs/leaf";
 import * as palette from "../organs/palette";
+import { addPanicle } from "../organs/panicle";
 import { addRevolvedSurface } from "../organs/revolvedSurface";
-import { type LeafyShootOptions, addLeafyShoot, arrangeAlongStem } from "../organs/shoot";
+import { type LeafyShootOptions, addLeafyShoot } from "../organs/shoot";
 import { type StemOptions, type StemStyle, addStem } from "../organs/stem";
 import type { PlantIllustration, Scene } from "../rendering/scene";
 
@@ -47,36 +47,13 @@ const SIDE_SHOOTS = [
   { t: 0.345, path: "660,744,110 820,650,150 905,545,150", nodeCount: 3 },
   { t: 0.55, path: "380,650,-90 270,570,-90 216,480,-40", nodeCount: 2 },
 ];
+const BERRY = {
+  ramp: palette.BLACK_RAMP,
+  gloss: 0.95,
+  shadowStrength: 0.6,
+  apexScar: { radius: 1.8, ramp: palette.BROWN_RAMP, outline: palette.FINE_OUTLINE },
+};
 const MINIMUM_BERRY_SPACING = 27;
-const BRANCH_RATIOS = [0.42, 0.3, 0.1];
-
-/** Adds a conical panicle with opposite branches, and returns the tips of its pedicels. */
-function addPanicle(scene: Scene, { origin, axis }: Attachment, length: number): Attachment[] {
-  const tip = movePoint(movePoint(origin, axis, length * 0.8), createDirection(0), length * 0.2);
-  const rachis = addStem(scene, { path: [origin, movePoint(origin, axis, length / 2), tip], radii: [4.5, 2] });
-  const nodes = arrangeAlongStem(rachis, {
-    arrangement: "decussate",
-    nodeCount: 4,
-    range: [0.22, 0.86],
-    angles: [62, 52],
-  });
-  const tips = nodes.flatMap((node) => {
-    const end = movePoint(node.origin, node.axis, length * interpolateValues(BRANCH_RATIOS, node.fraction));
-    const branch = addStem(scene, { path: [node.origin, end], radii: [2.6, 1.8] });
-    if (node.fraction === 1) return [getTipAttachment(branch)];
-    const pedicels = {
-      pedicelLengths: [length * 0.07],
-      pedicelRadius: 1.6,
-      angles: [70],
-      nodeCount: node.fraction < 0.5 ? 4 : 2,
-    };
-    return [
-      getTipAttachment(branch),
-      ...addRaceme(scene, branch, { ...pedicels, arrangement: "spiral", range: [0.35, 0.85], rotation: 60 }),
-    ];
-  });
-  return [...tips, getTipAttachment(rachis)];
-}
 
 function addBerryCluster(scene: Scene, attachment: Attachment, length: number): void {
   const centers: Vector3[] = [];
@@ -85,8 +62,7 @@ function addBerryCluster(scene: Scene, attachment: Attachment, length: number): 
     const center = movePoint(tip.origin, tip.axis, radius);
     if (centers.some((other) => other.distanceTo(center) < MINIMUM_BERRY_SPACING)) continue;
     centers.push(center);
-    const { apex } = addBerry(scene, { ...tip, radius, ramp: palette.BLACK_RAMP, gloss: 0.95, shadowStrength: 0.6 });
-    addOvoid(scene, { center: apex.origin, radius: 1.8, ramp: palette.BROWN_RAMP, outline: palette.FINE_OUTLINE });
+    addBerry(scene, { ...BERRY, ...tip, radius });
   }
 }
 
@@ -116,7 +92,7 @@ function addFlowerDetail(scene: Scene, base: Vector3): void {
 function addFloweringSprig(scene: Scene): void {
   const stem: StemOptions = { ...BARK, path: "950,1146 962,1090 976,1030", radii: [6, 4.5], cutBase: "solid" };
   const sprig = addLeafyShoot(scene, { ...SHOOT, stem, nodeCount: 1, range: [0.6, 1], angles: [70], scales: [0.62] });
-  for (const tip of addPanicle(scene, getTipAttachment(sprig.stem), 190)) {
+  for (const tip of addPanicle(scene, getTipAttachment(sprig), 190)) {
     const tube = addStem(scene, {
       path: [tip.origin, movePoint(tip.origin, tip.axis, 14)],
       radii: [2, 3],
@@ -133,7 +109,7 @@ function addFloweringSprig(scene: Scene): void {
 }
 
 function composeScene(scene: Scene): void {
-  const { stem } = addLeafyShoot(scene, {
+  const stem = addLeafyShoot(scene, {
     ...SHOOT,
     stem: { ...BARK, path: "400,1144 470,880 530,600 560,370", radii: [12, 9, 4.5], cutBase: "solid" },
     nodeCount: 5,
@@ -144,7 +120,7 @@ function composeScene(scene: Scene): void {
   for (const { t, path, nodeCount } of SIDE_SHOOTS) {
     const twig = { ...BARK, path: [stem.getPoint(t), path], radii: [7, 4.5] };
     const shoot = addLeafyShoot(scene, { ...SHOOT, stem: twig, nodeCount, range: [0.52, 0.96], scales: [0.8, 0.68] });
-    addBerryCluster(scene, getTipAttachment(shoot.stem), 245);
+    addBerryCluster(scene, getTipAttachment(shoot), 245);
   }
   addFloweringSprig(scene);
   addFlowerDetail(scene, new Vector3(104, 1150, 0));

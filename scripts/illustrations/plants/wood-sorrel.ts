@@ -4,18 +4,20 @@ import type { BladeStyle } from "../organs/blade/bladeStyle";
 import { BASE_LEAF, GREEN_SEPAL, WHITE_PETAL } from "../organs/blade/presets";
 import { type FlowerStyle, addFlower, addWhorl } from "../organs/flower";
 import { addBerry } from "../organs/fruit";
-import { addHairs } from "../organs/hairs";
+import { addHairyStem } from "../organs/hairs";
 import { addLeaf } from "../organs/leaf";
 import * as palette from "../organs/palette";
 import { addRevolvedSurface } from "../organs/revolvedSurface";
 import { addRoots } from "../organs/roots";
-import { arrangeAlongStem } from "../organs/shoot";
+import { type NodeLayout, arrangeAlongStem } from "../organs/shoot";
 import { type Stem, addStem } from "../organs/stem";
 import { createRamp } from "../rendering/color";
 import type { PlantIllustration, Scene } from "../rendering/scene";
 
 const PINK_RAMP = createRamp("#f6dcc4 #dea28c #b8685e #843e40 #4a2226");
 const STALK = { radii: [4.4, 3.4, 2.8], secondaryRamp: PINK_RAMP, secondaryWeights: [1, 0.85, 0.35] };
+const STALK_HAIRS = [{ density: 0.25, length: 5, opacity: 0.45 }];
+const ROOTS = { count: 4, length: 84, spread: 14, radius: 2, ramp: palette.BROWN_RAMP };
 const LEAFLET: BladeStyle = {
   ...BASE_LEAF,
   profile: "0,0.02 0.28,0.42 0.62,0.88 0.92,0.98 1.15,0.64 1.14,0.24 1,0",
@@ -82,9 +84,7 @@ const FOLDED_LEAVES = [
 ];
 
 function addBasalStalk(scene: Scene, rhizome: Stem, t: number, path: string): Stem {
-  const stalk = addStem(scene, { ...STALK, path: [rhizome.getPoint(t), path] });
-  addHairs(scene, stalk, { count: Math.round(stalk.length / 4), length: 5, opacity: 0.45 });
-  return stalk;
+  return addHairyStem(scene, { ...STALK, path: [rhizome.getPoint(t), path] }, STALK_HAIRS);
 }
 
 function addRhizome(scene: Scene): Stem {
@@ -97,30 +97,18 @@ function addRhizome(scene: Scene): Stem {
     hasRoundedTip: true,
   });
   for (const t of [0.2, 0.6, 0.92]) {
-    for (const scale of arrangeAlongStem(rhizome, {
-      arrangement: "spiral",
-      nodeCount: 14,
-      range: [t - 0.07, t + 0.07],
-      angles: [48],
-    })) {
-      addBerry(scene, { ...scale, ramp: PINK_RAMP, radius: 8, elongation: 1.8, radiusScales: [1.1, 1, 0.7] });
+    const layout: NodeLayout = { arrangement: "spiral", nodeCount: 14, range: [t - 0.07, t + 0.07], angles: [48] };
+    for (const node of arrangeAlongStem(rhizome, layout)) {
+      addBerry(scene, { ...node, ramp: PINK_RAMP, radius: 8, elongation: 1.8, radiusScales: [1.1, 1, 0.7] });
     }
   }
   for (const t of [0.26, 0.52, 0.72, 0.93]) {
-    addRoots(scene, {
-      origin: rhizome.getPoint(t),
-      count: 4,
-      length: 84,
-      spread: 14,
-      radius: 2,
-      ramp: palette.BROWN_RAMP,
-    });
+    addRoots(scene, { ...ROOTS, origin: rhizome.getPoint(t) });
   }
   return rhizome;
 }
 
-function composeScene(scene: Scene): void {
-  const rhizome = addRhizome(scene);
+function addLeaves(scene: Scene, rhizome: Stem): void {
   const trefoil = { blade: LEAFLET, count: 3, baseRadius: 1, jitter: 4 };
   for (const { t, path, degrees, tilt, ...leaf } of LEAVES) {
     const origin = addBasalStalk(scene, rhizome, t, path).getPoint(1);
@@ -130,26 +118,25 @@ function composeScene(scene: Scene): void {
   for (const { t, path, length } of FOLDED_LEAVES) {
     const origin = addBasalStalk(scene, rhizome, t, path).getPoint(1);
     const blade = { ...LEAFLET, aspectRatio: 0.9, fold: 0.9 };
-    addWhorl(scene, {
-      ...trefoil,
-      blade,
-      origin,
-      axis: createDirection(0, 0.3),
-      length,
-      elevations: [-48, -60],
-      phase: 0.5,
-    });
+    const axis = createDirection(0, 0.3);
+    addWhorl(scene, { ...trefoil, blade, origin, axis, length, elevations: [-48, -60], phase: 0.5 });
   }
+}
+
+function composeScene(scene: Scene): void {
+  const rhizome = addRhizome(scene);
+  addLeaves(scene, rhizome);
   for (const { t, path, degrees, tilt } of FLOWERS) {
     const scape = addBasalStalk(scene, rhizome, t, path);
     const axis = createDirection(degrees, tilt);
     addFlower(scene, { ...FLOWER, origin: movePoint(scape.getPoint(1), axis, 8), axis, radius: 134 });
-    for (const bract of arrangeAlongStem(scape, {
+    const bracts = arrangeAlongStem(scape, {
       arrangement: "opposite",
       nodeCount: 1,
       range: [0.62, 0.62],
       angles: [30],
-    })) {
+    });
+    for (const bract of bracts) {
       addLeaf(scene, { ...bract, blade: GREEN_SEPAL, length: 22 });
     }
   }

@@ -1,22 +1,21 @@
 import { Vector3 } from "three";
 import { parsePath } from "../geometry/curve";
 import { createDirection, movePoint } from "../geometry/frame";
-import { type Attachment, addStalk, getTipAttachment, tiltTowardsViewer } from "../organs/attachment";
-import { type BerrySectionOptions, addBerrySection } from "../organs/berrySection";
+import { type Attachment, addStalk, getTipAttachment } from "../organs/attachment";
 import type { BladeStyle } from "../organs/blade/bladeStyle";
-import { BASE_LEAF, GREEN_SEPAL, WHITE_PETAL } from "../organs/blade/presets";
+import { BASE_LEAF } from "../organs/blade/presets";
 import { PROFILES } from "../organs/blade/profiles";
-import { addWhorl } from "../organs/flower";
 import { addBerry } from "../organs/fruit";
+import { type BerrySectionOptions, addBerrySection } from "../organs/fruitSection";
 import { addLeaf } from "../organs/leaf";
 import * as palette from "../organs/palette";
-import { addPlacedLeaves } from "../organs/placedLeaves";
-import { type RevolvedStyle, addRevolvedSurface } from "../organs/revolvedSurface";
+import { addRevolvedSurface } from "../organs/revolvedSurface";
+import { addSolanumBud, addSolanumFlower } from "../organs/solanumFlower";
+import { addStalkedLeaves } from "../organs/stalkedLeaf";
 import { type Stem, type StemOptions, type StemStyle, addStem } from "../organs/stem";
-import { type ColorRamp, createRamp } from "../rendering/color";
+import type { ColorRamp } from "../rendering/color";
 import type { PlantIllustration, Scene } from "../rendering/scene";
 
-const VIOLET_RAMP = createRamp("#e6d4f2 #ae88d4 #7e52b0 #54307e #2e1a4a");
 const STALK: StemStyle = { secondaryRamp: palette.PURPLE_RAMP, secondaryWeights: [0.35, 0.7] };
 const STEM: StemOptions = {
   path: "130,1142 170,930 250,720 330,520 480,370 660,290 830,210 960,190",
@@ -45,24 +44,6 @@ const LEAVES = [
   { nodeIndex: 6, midrib: "760,146,-10 670,108,-10 540,104,-30", roll: [-10, -36], hasLobes: true },
   { nodeIndex: 7, midrib: "1000,184 1076,192,10 1150,230", roll: [10, 44], hasLobes: false },
 ];
-const PETAL: BladeStyle = {
-  ...WHITE_PETAL,
-  profile: PROFILES.lanceolate,
-  aspectRatio: 0.42,
-  venation: "parallel",
-  veinCount: 1,
-  veinStrokeOpacity: 0.45,
-  ramp: VIOLET_RAMP,
-  outline: { color: "#2a1840", width: 1 },
-  fold: 0.15,
-  toneOffset: -0.08,
-};
-const ANTHER_CONE: RevolvedStyle = {
-  profile: "0,0.14 0.3,0.22 0.7,0.15 1,0.04 1.05,0.02 1.25,0.015",
-  ramp: palette.YELLOW_RAMP,
-  ribs: { count: 5, depth: -0.14 },
-  toneOffset: -0.2,
-};
 const BERRY_BRANCHES = [
   { path: "584,590,70 556,640,80", tips: "486,676,80 548,722,150 506,780,40", ramp: palette.SCARLET_RAMP },
   { path: "630,630,70 654,720,80", tips: "596,822,70 672,842,120 634,756,170 738,790,70", ramp: palette.SCARLET_RAMP },
@@ -73,6 +54,7 @@ const FLOWER_BRANCHES = [
   { path: "900,350,50 880,380,60", tips: "786,410,90 900,500,110" },
   { path: "980,360,50 1010,420,60", tips: "1080,410,70 1076,560,80 966,640,90" },
 ];
+const BUD_BRANCH = { path: "960,304,40 990,300,40", tips: "1062,306,40 1014,324,50" };
 const SECTION: BerrySectionOptions = {
   center: new Vector3(1030, 1040, 0),
   axis: createDirection(194),
@@ -93,7 +75,7 @@ const SECTION: BerrySectionOptions = {
 
 function addLeaves(scene: Scene, stem: Stem): void {
   for (const { hasLobes, ...leaf } of LEAVES) {
-    const [{ blade }] = addPlacedLeaves(scene, stem, {
+    const [{ blade }] = addStalkedLeaves(scene, stem, {
       blade: LEAF,
       placements: [leaf],
       petioleRadiusRatios: [0.015, 0.011],
@@ -123,28 +105,6 @@ function addFruit(scene: Scene, tip: Attachment, ramp: ColorRamp): void {
   addRevolvedSurface(scene, { ...tip, ...calyx, length: radius, ramp: palette.LEAF_RAMP });
 }
 
-function addReflexedFlower(scene: Scene, tip: Attachment): void {
-  const { origin, axis } = tiltTowardsViewer(tip, 1.6);
-  const ring = { origin, axis, count: 5, baseRadius: 6 };
-  const spot = {
-    ...GREEN_SEPAL,
-    profile: PROFILES.orbicular,
-    aspectRatio: 0.8,
-    outline: { color: "#f4f6e0", width: 1 },
-  };
-  addWhorl(scene, { ...ring, blade: PETAL, length: 72, elevations: [-2, -30], phase: 0.5, jitter: 4 });
-  addWhorl(scene, {
-    ...ring,
-    origin: movePoint(origin, axis, 6),
-    blade: spot,
-    count: 10,
-    baseRadius: 10,
-    length: 9,
-    elevations: [0, 0],
-  });
-  addRevolvedSurface(scene, { ...ANTHER_CONE, origin, axis, length: 54 });
-}
-
 function composeScene(scene: Scene): void {
   const stem = addStem(scene, STEM);
   addLeaves(scene, stem);
@@ -162,21 +122,9 @@ function composeScene(scene: Scene): void {
     radii: [4, 3.4],
   });
   for (const branch of FLOWER_BRANCHES) {
-    for (const tip of addCymeBranch(scene, flowerPeduncle, branch)) addReflexedFlower(scene, tip);
+    for (const tip of addCymeBranch(scene, flowerPeduncle, branch)) addSolanumFlower(scene, tip);
   }
-  for (const tip of addCymeBranch(scene, flowerPeduncle, {
-    path: "960,304,40 990,300,40",
-    tips: "1062,306,40 1014,324,50",
-  })) {
-    addBerry(scene, {
-      ...tip,
-      radius: 12,
-      elongation: 1.6,
-      ramp: VIOLET_RAMP,
-      secondaryRamp: palette.STEM_RAMP,
-      secondaryWeights: [1, 0.8, 0, 0, 0],
-    });
-  }
+  for (const tip of addCymeBranch(scene, flowerPeduncle, BUD_BRANCH)) addSolanumBud(scene, tip);
   addBerrySection(scene, SECTION);
 }
 

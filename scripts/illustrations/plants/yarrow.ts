@@ -1,19 +1,16 @@
 import { Vector3 } from "three";
 import type { PathInput } from "../geometry/curve";
-import { createDirection, movePoint, offsetPoint } from "../geometry/frame";
+import { createDirection, offsetPoint } from "../geometry/frame";
 import { interpolateValues } from "../geometry/interpolation";
 import { createRandom } from "../geometry/random";
-import { getTipAttachment, tiltTowardsViewer } from "../organs/attachment";
+import { getTipAttachment } from "../organs/attachment";
 import type { BladeStyle } from "../organs/blade/bladeStyle";
-import { BASE_LEAF, WHITE_PETAL } from "../organs/blade/presets";
+import { BASE_LEAF } from "../organs/blade/presets";
 import { addCyme } from "../organs/cyme";
-import { addFloret, addFlower, addWhorl } from "../organs/flower";
-import { addOvoid } from "../organs/fruit";
-import { addHairs } from "../organs/hairs";
-import { addUmbel } from "../organs/inflorescence";
+import { addHairyStem } from "../organs/hairs";
 import { addLeaf } from "../organs/leaf";
 import * as palette from "../organs/palette";
-import { addRevolvedSurface } from "../organs/revolvedSurface";
+import { addRadiateHead, addRadiateHeadDetail } from "../organs/radiateHead";
 import { addRoots } from "../organs/roots";
 import { arrangeAlongStem } from "../organs/shoot";
 import { type Stem, type StemStyle, addStem } from "../organs/stem";
@@ -42,70 +39,47 @@ const SEGMENT: BladeStyle = {
   relief: 0,
   shadowStrength: 0.5,
 };
-const RAY: BladeStyle = {
-  ...WHITE_PETAL,
-  profile: "0,0.25 0.25,0.78 0.6,1 0.88,0.84 0.97,0.56 0.9,0.32! 0.98,0.18 1,0",
-  aspectRatio: 1.05,
-};
-const DISC_RAMP = createRamp("#fffce4 #f6ebb4 #dfcc84 #b09c58 #74643a");
-const BRACT_TIER = {
-  secondaryRamp: palette.BROWN_RAMP,
-  secondaryWeights: [0, 0, 0, 0.1, 0.7],
-  hatchOpacity: 0.2,
-  roughness: 0,
-};
-/** From the innermost tier outwards; each is wider than the last, so that they do not intersect. */
-const BRACT_PROFILES = [
-  "0,0.04 0.25,0.22 0.6,0.28 1.1,0.27",
-  "-0.02,0.05 0.22,0.25 0.5,0.31 0.74,0.32",
-  "-0.04,0.06 0.06,0.19 0.22,0.29 0.42,0.34",
-];
 const PINNA_SPACING = 17;
 const PINNA_SCALES = [0.4, 0.8, 1, 0.9, 0.35];
-/** Stem fraction, remaining path and half-width of each stem leaf. */
-const LEAVES: [number, string, number][] = [
-  [0.01, "430,960,40 250,925,60 70,1010,60", 56],
-  [0.03, "690,900,-40 900,775,-50 1130,790,-50", 56],
-  [0.16, "450,795,-30 300,705,-50 125,700,-60", 54],
-  [0.32, "700,700,30 860,610,40 1040,625,40", 48],
-  [0.48, "480,610,20 340,540,30 190,470,30", 42],
-  [0.64, "720,510,-20 880,465,-30", 30],
-  [0.74, "510,462,30 400,432,40", 24],
+const LEAVES = [
+  { t: 0.01, path: "430,960,40 250,925,60 70,1010,60", halfWidth: 56 },
+  { t: 0.03, path: "690,900,-40 900,775,-50 1130,790,-50", halfWidth: 56 },
+  { t: 0.16, path: "450,795,-30 300,705,-50 125,700,-60", halfWidth: 54 },
+  { t: 0.32, path: "700,700,30 860,610,40 1040,625,40", halfWidth: 48 },
+  { t: 0.48, path: "480,610,20 340,540,30 190,470,30", halfWidth: 42 },
+  { t: 0.64, path: "720,510,-20 880,465,-30", halfWidth: 30 },
+  { t: 0.74, path: "510,462,30 400,432,40", halfWidth: 24 },
 ];
-/** Stem fraction, disc center and disc radius of each branch of the corymb. */
-const BRANCHES: [number, Vector3, number][] = [
-  [0.64, new Vector3(890, 175, 0), 115],
-  [0.74, new Vector3(335, 170, 10), 115],
-  [0.82, new Vector3(715, 185, 110), 105],
-  [0.89, new Vector3(510, 180, 110), 105],
-  [0.95, new Vector3(745, 122, -50), 135],
-  [0.995, new Vector3(520, 116, -50), 140],
+const BRANCHES = [
+  { t: 0.64, center: new Vector3(890, 175, 0), radius: 115 },
+  { t: 0.74, center: new Vector3(335, 170, 10), radius: 115 },
+  { t: 0.82, center: new Vector3(715, 185, 110), radius: 105 },
+  { t: 0.89, center: new Vector3(510, 180, 110), radius: 105 },
+  { t: 0.95, center: new Vector3(745, 122, -50), radius: 135 },
+  { t: 0.995, center: new Vector3(520, 116, -50), radius: 140 },
 ];
 
 function addWoollyStem(scene: Scene, path: PathInput, radii: number[]): Stem {
-  const stem = addStem(scene, {
-    ...STEM,
-    path,
-    radii,
-    toneOffset: 0.14,
-    outline: { ...palette.FINE_OUTLINE, opacity: 0.5 },
-  });
-  const wool = { count: stem.length * radii[0] * 0.17, length: 4 + radii[0] * 0.8, slant: 0.7, curl: 0.28 };
-  addHairs(scene, stem, { ...wool, color: "#5e6a52", width: 2.3, opacity: 0.5 });
-  addHairs(scene, stem, { ...wool, color: "#ffffff", width: 1.4, opacity: 0.95 });
-  return stem;
+  const outline = { ...palette.FINE_OUTLINE, opacity: 0.5 };
+  const hairs = { density: radii[0] * 0.17, length: 4 + radii[0] * 0.8, slant: 0.7, curl: 0.28 };
+  // Both layers have the same random seed, so the wider one outlines the white one.
+  return addHairyStem(scene, { ...STEM, path, radii, outline, toneOffset: 0.14 }, [
+    { ...hairs, color: "#5e6a52", width: 2.5, opacity: 0.6 },
+    { ...hairs, color: "#ffffff", width: 1.3, opacity: 0.95 },
+  ]);
 }
 
 /** Adds a narrow leaf whose dissected pinnae lie in several planes. */
 function addYarrowLeaf(scene: Scene, path: PathInput, halfWidth: number): void {
   const rachis = addStem(scene, { ...STEM, path, radii: [halfWidth / 14, 1] });
   const nodeCount = Math.round(rachis.length / (PINNA_SPACING * (0.5 + halfWidth / 60)));
-  for (const node of arrangeAlongStem(rachis, {
+  const nodes = arrangeAlongStem(rachis, {
     arrangement: "opposite",
     nodeCount,
     range: [0.05, 0.99],
     angles: [75, 68, 62, 38],
-  })) {
+  });
+  for (const node of nodes) {
     const getRandom = createRandom(node.origin, node.axis);
     const length = halfWidth * interpolateValues(PINNA_SCALES, node.fraction) * getRandom(1.05, 1.3);
     const blade = { ...SEGMENT, toneOffset: getRandom(0.1, 0.26) };
@@ -120,59 +94,30 @@ function addCorymbBranch(scene: Scene, start: Vector3, center: Vector3, radius: 
   const middle = offsetPoint(start.clone().lerp(fork, 0.5), lateralOffset * 0.05, 8);
   addWoollyStem(scene, [start, middle, fork], [4.4, 3.2]);
   const head = { origin: fork, center, radius, axis: createDirection(lateralOffset / 24, 0.45) };
-  for (const tip of addCyme(scene, {
+  const tips = addCyme(scene, {
     ...head,
     tipCount: 26,
     branchCount: 2,
     pedicelRadius: 1.2,
     contraction: 0.03,
     stalk: { ramp: STEM.ramp },
-  })) {
-    addOvoid(scene, {
-      ...STEM,
-      center: offsetPoint(tip.origin, 0, 11, -10),
-      radius: 6.5,
-      elongation: 1.8,
-      outline: palette.FINE_OUTLINE,
-    });
-    const petal = { ...RAY, veinCount: 1, outline: { ...RAY.outline, width: 0.65 } };
-    addFlower(scene, {
-      ...tiltTowardsViewer(tip, 0.7),
-      petal,
-      petalCount: 5,
-      radius: 21.5,
-      centerRatio: 0.28,
-      centerRamp: DISC_RAMP,
-      elevations: [8, -4],
-    });
-  }
-}
-
-function addHeadDetail(scene: Scene, origin: Vector3): void {
-  const axis = createDirection(8, 1.1);
-  const involucre = { origin: offsetPoint(origin, -14, 125, -90), axis: createDirection(7), length: 100 };
-  addWoollyStem(scene, [offsetPoint(involucre.origin, -6, 30), involucre.origin], [5, 6]);
-  BRACT_PROFILES.forEach((profile, index) => {
-    addRevolvedSurface(scene, { ...BRACT_TIER, ...involucre, profile, lobes: { count: 9 - index, depth: 0.45 } });
   });
-  addWhorl(scene, { origin, axis, blade: RAY, count: 5, length: 68, baseRadius: 22, elevations: [8, -6], phase: 0.02 });
-  const disc = { rayCount: 14, rayLength: 30, rayRadius: 4, spread: 58, stalk: { ramp: DISC_RAMP } };
-  for (const tip of addUmbel(scene, { ...disc, origin: movePoint(origin, axis, -8), axis })) {
-    addFloret(scene, { ...tiltTowardsViewer(tip, 0.6), radius: 10, ramp: DISC_RAMP, centerRamp: palette.YELLOW_RAMP });
+  for (const tip of tips) {
+    addRadiateHead(scene, tip, STEM);
   }
 }
 
 function composeScene(scene: Scene): void {
   const stem = addWoollyStem(scene, "560,1070 566,830 602,560 612,330", [10, 8, 6.5, 4]);
-  for (const [t, path, halfWidth] of LEAVES) addYarrowLeaf(scene, [stem.getPoint(t), path], halfWidth);
-  for (const [t, center, radius] of BRANCHES) addCorymbBranch(scene, stem.getPoint(t), center, radius);
+  for (const { t, path, halfWidth } of LEAVES) addYarrowLeaf(scene, [stem.getPoint(t), path], halfWidth);
+  for (const { t, center, radius } of BRANCHES) addCorymbBranch(scene, stem.getPoint(t), center, radius);
   const rhizome = addStem(scene, {
     path: [stem.getPoint(0.01), "535,1096 450,1104 350,1092"],
     radii: [11, 8, 4],
     ramp: palette.BROWN_RAMP,
     hasRoundedTip: true,
   });
-  for (const t of [0.15, 0.45, 0.8])
+  for (const t of [0.15, 0.45, 0.8]) {
     addRoots(scene, {
       origin: rhizome.getPoint(t),
       count: 5,
@@ -181,7 +126,9 @@ function composeScene(scene: Scene): void {
       radius: 2,
       ramp: palette.BROWN_RAMP,
     });
-  addHeadDetail(scene, new Vector3(1030, 995, 90));
+  }
+  const headBase = addRadiateHeadDetail(scene, new Vector3(1030, 995, 90));
+  addWoollyStem(scene, [offsetPoint(headBase, -6, 30), headBase], [5, 6]);
 }
 
 export default { composeScene, thumbnailRegion: { left: 190, top: 30, size: 660 } } satisfies PlantIllustration;

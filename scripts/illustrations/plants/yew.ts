@@ -58,7 +58,7 @@ function addNeedleShoot(scene: Scene, stem: StemOptions): Stem {
     range: [0.1, 1],
     angles: [66, 64, 62, 60, 56, 50, 18],
     scales: [0.7, 1, 1.05, 0.95, 0.68],
-  }).stem;
+  });
 }
 
 function addAril(scene: Scene, { origin, axis }: Attachment, length: number): void {

@@ -14,6 +14,7 @@ const PREVIEW_PADDING = 20;
 /** 45 pairs of files at these limits total under 9.5 MB. */
 const MAXIMUM_ILLUSTRATION_BYTES = 183_000;
 const MAXIMUM_THUMBNAIL_BYTES = 28_000;
+const MAXIMUM_PAIR_BYTES = MAXIMUM_ILLUSTRATION_BYTES + MAXIMUM_THUMBNAIL_BYTES;
 const WEBP_QUALITY_STEPS = [
   { quality: 82, alphaQuality: 60 },
   { quality: 74, alphaQuality: 40 },
@@ -51,9 +52,13 @@ async function writeProjectFile(relativePath: string, data: Buffer): Promise<voi
 export async function writeAssets(id: string, buffer: FrameBuffer, region: CropRegion): Promise<number> {
   const illustration = await encodeWebp(createImage(buffer).resize(CANVAS_SIZE), MAXIMUM_ILLUSTRATION_BYTES);
   const thumbnail = await encodeWebp(createThumbnail(buffer, region, THUMBNAIL_SIZE), MAXIMUM_THUMBNAIL_BYTES);
+  const byteCount = illustration.length + thumbnail.length;
+  if (byteCount > MAXIMUM_PAIR_BYTES) {
+    throw new Error(`Assets total ${byteCount} bytes; maximum ${MAXIMUM_PAIR_BYTES}.`);
+  }
   await writeProjectFile(`assets/illustrations/${id}.webp`, illustration);
   await writeProjectFile(`assets/thumbnails/${id}.webp`, thumbnail);
-  return illustration.length + thumbnail.length;
+  return byteCount;
 }
 
 /** Writes the illustration beside its thumbnail at full size and at list-row size. */

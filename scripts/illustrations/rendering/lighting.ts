@@ -1,7 +1,10 @@
 import { MathUtils, Vector3 } from "three";
 import { computeSmoothstep } from "../geometry/interpolation";
-import { sampleNoise } from "../geometry/noise";
+import { sampleNoise, sampleOctaves } from "../geometry/noise";
 import type { Fragment } from "./scene";
+
+/** The tone of a fully lit fragment, and the tone that diffuse shade and cast shadow each add. */
+export type LightingWeights = { base: number; shade: number; shadow: number };
 
 export const LIGHT_DIRECTION = new Vector3(-0.58, -0.56, 0.6).normalize();
 
@@ -10,10 +13,20 @@ const TONE_LEVEL_COUNT = 6;
 const FADE_START_DEPTH = -70;
 const FADE_END_DEPTH = -200;
 const MAXIMUM_FADE = 0.36;
+const DITHER_OCTAVES = [
+  { amplitude: 0.3, wavelength: 34 },
+  { amplitude: 0.09, wavelength: 10 },
+];
+const BAND_EDGE_DARKENING = 0.22;
+const BAND_STRENGTH_VARIATION = { amplitude: 0.8, wavelength: 70 };
 
 /** Diffuse shade: 0 where `normal` faces the light. */
 export function computeShade(normal: Vector3): number {
   return MathUtils.clamp(1 - normal.dot(LIGHT_DIRECTION), 0, MAXIMUM_SHADE);
+}
+
+export function computeLighting({ normal, shadow }: Fragment, weights: LightingWeights): number {
+  return weights.base + weights.shade * computeShade(normal) + weights.shadow * shadow;
 }
 
 export function computeDepthFade(z: number): number {
@@ -28,11 +41,12 @@ export function quantizeTone(
 ): number {
   const x = position.x + position.noiseOffset;
   const { y } = position;
-  const dither = 0.3 * sampleNoise(x / 34, y / 34) + 0.09 * sampleNoise(x / 10, y / 10);
+  const dither = sampleOctaves(DITHER_OCTAVES, x, y);
   const level = tone * TONE_LEVEL_COUNT + dither;
   const fraction = level - Math.floor(level);
-  const edgeOvershoot = 1 + 0.22 * computeSmoothstep(0.85, 0.55, fraction);
+  const edgeOvershoot = 1 + BAND_EDGE_DARKENING * computeSmoothstep(0.85, 0.55, fraction);
   const quantized = (Math.floor(level) + computeSmoothstep(0.44, 0.56, fraction) * edgeOvershoot) / TONE_LEVEL_COUNT;
-  const localStrength = strength * (1 + 0.8 * sampleNoise(x / 70 + 9, y / 70));
+  const { amplitude, wavelength } = BAND_STRENGTH_VARIATION;
+  const localStrength = strength * (1 + amplitude * sampleNoise(x / wavelength + 9, y / wavelength));
   return MathUtils.lerp(tone, quantized, Math.min(localStrength, 1));
 }

@@ -1,3 +1,4 @@
+import type { Vector3 } from "three";
 import type { SurfaceMesh } from "./mesh";
 import { CANVAS_SIZE } from "./scene";
 
@@ -17,6 +18,8 @@ export type FrameBuffer = {
   rgba: Uint8ClampedArray;
 };
 
+type SampleBounds = { left: number; right: number; top: number; bottom: number };
+
 export function createFrameBuffer(scale: number): FrameBuffer {
   const size = CANVAS_SIZE * scale;
   const sampleCount = size * size;
@@ -30,6 +33,14 @@ export function createFrameBuffer(scale: number): FrameBuffer {
     tone: new Float32Array(sampleCount),
     rgba: new Uint8ClampedArray(sampleCount * 4),
   };
+}
+
+function computeSampleBounds({ scale, size }: FrameBuffer, a: Vector3, b: Vector3, c: Vector3): SampleBounds {
+  const left = Math.max(0, Math.round(Math.min(a.x, b.x, c.x) * scale - EDGE_TOLERANCE));
+  const right = Math.min(size, Math.round(Math.max(a.x, b.x, c.x) * scale));
+  const top = Math.max(0, Math.round(Math.min(a.y, b.y, c.y) * scale - EDGE_TOLERANCE));
+  const bottom = Math.min(size, Math.round(Math.max(a.y, b.y, c.y) * scale));
+  return { left, right, top, bottom };
 }
 
 /** Rasterizes the triangle between vertex (`uIndex`, `vIndex`) and its two neighbours in direction `step`. */
@@ -49,10 +60,7 @@ function rasterizeTriangle(
   const c = points[(vIndex + step) * stride + uIndex];
   const determinant = (b.x - a.x) * (c.y - a.y) - (c.x - a.x) * (b.y - a.y);
   if (!determinant) return;
-  const left = Math.max(0, Math.round(Math.min(a.x, b.x, c.x) * scale - EDGE_TOLERANCE));
-  const right = Math.min(size, Math.round(Math.max(a.x, b.x, c.x) * scale));
-  const top = Math.max(0, Math.round(Math.min(a.y, b.y, c.y) * scale - EDGE_TOLERANCE));
-  const bottom = Math.min(size, Math.round(Math.max(a.y, b.y, c.y) * scale));
+  const { left, right, top, bottom } = computeSampleBounds(buffer, a, b, c);
   for (let row = top; row < bottom; row++) {
     for (let column = left; column < right; column++) {
       const dx = (column + 0.5) / scale - a.x;

@@ -20,6 +20,11 @@ const JITTER_AMPLITUDE = 0.32;
 const JITTER_WAVELENGTH = 22;
 const DEFAULT_MINIMUM_TONE = 0.5;
 const HATCH_TONE_RANGE = 0.28;
+const HATCH_TONE_JITTER = 0.1;
+const LINE_TAPER = 0.7;
+/** Width multiplier on the lit side, its increase on the shadow side, and the smoothing factor per vertex. */
+const OUTLINE_WIDTH = { litScale: 0.65, shadowGain: 0.7, smoothing: 0.2 };
+const WIDTH_VARIATION = { coarse: 0.34, fine: 0.16 };
 
 function resamplePolyline(points: Vector3[]): Vector3[] {
   const resampled = [points[0]];
@@ -46,6 +51,11 @@ function isLineVisible(buffer: FrameBuffer, sample: number, z: number, meshIndex
   return !isClipped && buffer.depth[sample] <= z + LINE_DEPTH_BIAS;
 }
 
+function computeWidthVariation(index: number, noiseOffset: number): number {
+  const { coarse, fine } = WIDTH_VARIATION;
+  return 1 + coarse * sampleNoise(index / 30, noiseOffset) + fine * sampleNoise(index / 5, noiseOffset);
+}
+
 function createVertex({ x, y }: Vector3, width: number, scale: number): StrokeVertex | undefined {
   if (width < MINIMUM_WIDTH) return undefined;
   const noiseX = x / JITTER_WAVELENGTH;
@@ -54,6 +64,33 @@ function createVertex({ x, y }: Vector3, width: number, scale: number): StrokeVe
     x: (x + JITTER_AMPLITUDE * sampleNoise(noiseX, noiseY)) * scale,
     y: (y + JITTER_AMPLITUDE * sampleNoise(noiseY + 40, noiseX)) * scale,
     width: width * scale,
+  };
+}
+
+/** The returned function smooths outline widths along the stroke, so it must be called in vertex order. */
+function createWidthScaler(
+  buffer: FrameBuffer,
+  stroke: Stroke,
+  meshIndex: number | undefined,
+  vertexCount: number,
+  noiseOffset: number,
+): (sample: number, index: number) => number {
+  const shadowSideOffset = (buffer.scale + 1) * (buffer.size + 1);
+  let shadowSideWeight = 0.5;
+
+  return (sample, index) => {
+    if (stroke.kind === "line") return 1 - (LINE_TAPER * index) / vertexCount;
+    if (stroke.kind === "hatch") {
+      const excess = buffer.tone[sample] - (stroke.minimumTone ?? DEFAULT_MINIMUM_TONE);
+      return computeSmoothstep(
+        0,
+        HATCH_TONE_RANGE,
+        excess + HATCH_TONE_JITTER * sampleNoise(index / 14, noiseOffset * 3),
+      );
+    }
+    const isShadowSide = buffer.meshIndex[sample + shadowSideOffset] !== meshIndex;
+    shadowSideWeight += OUTLINE_WIDTH.smoothing * (Number(isShadowSide) - shadowSideWeight);
+    return OUTLINE_WIDTH.litScale + OUTLINE_WIDTH.shadowGain * shadowSideWeight;
   };
 }
 
@@ -66,25 +103,12 @@ export function createStrokeVertices(
   const { scale, size } = buffer;
   const points = resamplePolyline(stroke.points);
   const noiseOffset = sampleNoiseOffset(createRandom(points[0], points.length));
-  const shadowSideOffset = (scale + 1) * (size + 1);
-  let shadowSideWeight = 0.5;
-
-  function computeWidthScale(sample: number, index: number): number {
-    if (stroke.kind === "line") return 1 - (0.7 * index) / points.length;
-    if (stroke.kind === "hatch") {
-      const excess = buffer.tone[sample] - (stroke.minimumTone ?? DEFAULT_MINIMUM_TONE);
-      return computeSmoothstep(0, HATCH_TONE_RANGE, excess + 0.1 * sampleNoise(index / 14, noiseOffset * 3));
-    }
-    const isShadowSide = buffer.meshIndex[sample + shadowSideOffset] !== meshIndex;
-    shadowSideWeight += 0.2 * (Number(isShadowSide) - shadowSideWeight);
-    return 0.65 + 0.7 * shadowSideWeight;
-  }
-
+  const computeWidthScale = createWidthScaler(buffer, stroke, meshIndex, points.length, noiseOffset);
   const isVisible = stroke.kind === "outline" ? isOutlineVisible : isLineVisible;
   return points.map((point, index) => {
     const sample = Math.floor(point.y * scale) * size + Math.floor(point.x * scale);
     if (!isVisible(buffer, sample, point.z, meshIndex)) return undefined;
-    const variation = 1 + 0.34 * sampleNoise(index / 30, noiseOffset) + 0.16 * sampleNoise(index / 5, noiseOffset);
+    const variation = computeWidthVariation(index, noiseOffset);
     return createVertex(point, stroke.width * variation * computeWidthScale(sample, index), scale);
   });
 }

@@ -5,7 +5,7 @@ import { computeSmoothstep, interpolateValues } from "../../geometry/interpolati
 import { sampleNoise } from "../../geometry/noise";
 import { createRandom } from "../../geometry/random";
 import { type Scene, type Stroke, type Surface, addSurface } from "../../rendering/scene";
-import { createBladeMaterial, shadeBlade } from "./bladeShader";
+import { type BladeMaterial, createBladeMaterial, shadeBlade } from "./bladeShader";
 import type { BladeStyle } from "./bladeStyle";
 import { type FlatBlade, type TaperedLine, createFlatBlade, getLineRadius } from "./flatBlade";
 import { type Venation, createVenation } from "./venation";
@@ -23,8 +23,8 @@ export type BladeOptions = BladeStyle & {
 /** The midrib curve and the surface around it. */
 export type Blade = Curve & {
   surface: Surface;
-  /** The edge of the blade: out from the base along one side, and back along the other. */
-  getMarginPoint(t: number): Vector3;
+  /** The edge of the blade on side `sign`, from the base at t = 0 to the tip at t = 1. */
+  getMarginPoint(t: number, sign: number): Vector3;
 };
 
 const MESH_SPACING = 3.5;
@@ -63,6 +63,22 @@ function createFlatStrokes(blade: FlatBlade, { veins, hatches }: Venation, veinS
   return [{ ...outline, kind: "outline", width: outlineWidth, points: blade.outline }, ...veinStrokes, ...hatchStrokes];
 }
 
+function createBladeSurface(material: BladeMaterial, midrib: Curve, roll: number[]): Surface {
+  const { blade } = material;
+  const { min, max } = blade.bounds;
+  return {
+    uCount: Math.ceil((max.x - min.x) / MESH_SPACING),
+    vCount: 2 * Math.ceil(max.y / MESH_SPACING),
+    getPoint: (u, v) =>
+      mapToSurface(blade, midrib, roll, MathUtils.lerp(min.x, max.x, u), MathUtils.lerp(min.y, max.y, v)),
+    containsPoint: (u, v) => blade.mask.getValue(MathUtils.lerp(min.x, max.x, u), MathUtils.lerp(min.y, max.y, v)) > 0,
+    shadeFragment: (fragment) => shadeBlade(material, fragment),
+    outline: blade.style.outline,
+    shadowStrength: blade.style.shadowStrength,
+    mottleStrength: blade.style.venation === "parallel" ? 0.35 : 1,
+  };
+}
+
 export function addBlade(scene: Scene, options: BladeOptions): Blade {
   const { roll = [0], depthOffset = 0 } = options;
   const controlPoints = parsePath(options.midrib);
@@ -74,25 +90,15 @@ export function addBlade(scene: Scene, options: BladeOptions): Blade {
   const blade = createFlatBlade(options, midrib.length, getRandom);
   const venation = createVenation(blade, getRandom);
   const material = createBladeMaterial(blade, venation.veins, getRandom);
-  const { min, max } = blade.bounds;
-  const surface = addSurface(scene, {
-    uCount: Math.ceil((max.x - min.x) / MESH_SPACING),
-    vCount: 2 * Math.ceil(max.y / MESH_SPACING),
-    getPoint: (u, v) =>
-      mapToSurface(blade, midrib, roll, MathUtils.lerp(min.x, max.x, u), MathUtils.lerp(min.y, max.y, v)),
-    containsPoint: (u, v) => blade.mask.getValue(MathUtils.lerp(min.x, max.x, u), MathUtils.lerp(min.y, max.y, v)) > 0,
-    shadeFragment: (fragment) => shadeBlade(material, fragment),
-    outline: options.outline,
-    shadowStrength: options.shadowStrength,
-    mottleStrength: options.venation === "parallel" ? 0.35 : 1,
-  });
+  const surface = addSurface(scene, createBladeSurface(material, midrib, roll));
   const { side } = midrib.getFrame(0.5);
   for (const stroke of createFlatStrokes(blade, venation, side.x + side.y > 0 ? -1 : 1)) {
     const points = stroke.points.map(({ x, y }) => mapToSurface(blade, midrib, roll, x, y));
     scene.strokes.push({ ...stroke, surface, points });
   }
-  const getMarginPoint = (t: number): Vector3 => {
-    const { x, y } = blade.outline[Math.round(t * (blade.outline.length - 1))];
+  const getMarginPoint = (t: number, sign: number): Vector3 => {
+    const { toothed } = blade.halves[sign > 0 ? 0 : 1];
+    const { x, y } = toothed[Math.round(MathUtils.clamp(t, 0, 1) * (toothed.length - 1))];
     return mapToSurface(blade, midrib, roll, x, y);
   };
   return { ...midrib, surface, getMarginPoint };

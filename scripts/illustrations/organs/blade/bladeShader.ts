@@ -33,6 +33,16 @@ const DEFAULT_CELL_RELIEF = 0.055;
 const DEFAULT_CELL_VEIN_WIDTH = 1.4;
 const VEIN_GRADIENT_STEP = 1.5;
 const CELL_GRADIENT_STEP = 0.7;
+/** Terms of the tone; `shadeRolloff` is quadratic in shade, and `baseToTip` darkens the base of the blade. */
+const TONE = { base: 0.13, shade: 0.78, shadeRolloff: 0.22, shadow: 0.36, baseToTip: 0.1, undersideLightening: 0.1 };
+/** Tone added beside the main veins, its decay distance in pixels, and tone added on tertiary veins. */
+const OCCLUSION = { vein: 0.14, veinDistance: 4, cell: 0.09 };
+/** Veins are sunken on the upper face and raised on the underside. */
+const BUMP = { frontStrength: -0.9, backStrength: 0.6, veinRangeRatio: 0.42, cellGain: 2.4, cellDecay: 3 };
+/** The shade values between which gloss fades in. */
+const GLOSS_SHADE_RANGE = [0.26, 0.08] as const;
+/** Below this tone, tertiary veins are drawn dark instead of pale, so that they stay visible. */
+const DARK_CELL_VEIN_TONE = 0.36;
 
 export function createBladeMaterial(blade: FlatBlade, veins: TaperedLine[], getRandom: RandomSampler): BladeMaterial {
   const { spots, veinColor = DEFAULT_VEIN_COLOR, marginColor } = blade.style;
@@ -74,16 +84,17 @@ function computeBumpNormal({ blade, veinDistance }: BladeMaterial, fragment: Fra
   const { relief = DEFAULT_RELIEF, cellRelief = DEFAULT_CELL_RELIEF } = blade.style;
   const { x, y, cellDistance } = texel;
   const step = VEIN_GRADIENT_STEP;
-  const veinSlope = Math.exp(-Math.max(0, texel.veinDistance) / (blade.distanceRange * 0.42)) / (2 * step);
-  const cellSlope = (2.4 * cellRelief * Math.exp(-3 * cellDistance)) / CELL_GRADIENT_STEP;
+  const veinSlope =
+    Math.exp(-Math.max(0, texel.veinDistance) / (blade.distanceRange * BUMP.veinRangeRatio)) / (2 * step);
+  const cellSlope = (BUMP.cellGain * cellRelief * Math.exp(-BUMP.cellDecay * cellDistance)) / CELL_GRADIENT_STEP;
   const gradientX =
     veinSlope * (veinDistance.getValue(x + step, y) - veinDistance.getValue(x - step, y)) +
     cellSlope * (sampleCellDistance(blade, x + CELL_GRADIENT_STEP, y) - cellDistance);
   const gradientY =
     veinSlope * (veinDistance.getValue(x, y + step) - veinDistance.getValue(x, y - step)) +
     cellSlope * (sampleCellDistance(blade, x, y + CELL_GRADIENT_STEP) - cellDistance);
-  const strength =
-    (fragment.isBackFace ? 0.6 : -0.9) * relief * (1 + 0.5 * sampleNoise(x / 45 + blade.noiseOffset, y / 45));
+  const faceStrength = fragment.isBackFace ? BUMP.backStrength : BUMP.frontStrength;
+  const strength = faceStrength * relief * (1 + 0.5 * sampleNoise(x / 45 + blade.noiseOffset, y / 45));
   return fragment.normal
     .clone()
     .addScaledVector(fragment.tangentU, strength * gradientX)
@@ -93,12 +104,14 @@ function computeBumpNormal({ blade, veinDistance }: BladeMaterial, fragment: Fra
 
 function computeTone({ style, length }: FlatBlade, fragment: Fragment, texel: Texel, shade: number): number {
   const { toneOffset = 0, relief = DEFAULT_RELIEF, gloss = 0 } = style;
-  const lighting = 0.13 + 0.78 * shade - 0.22 * shade * shade + 0.36 * fragment.shadow;
-  const veinOcclusion = 0.14 * relief * Math.exp(-Math.max(0, texel.veinDistance) / 4);
-  const cellOcclusion = style.cellVeinOpacity ? 0 : 0.09 * texel.cellVeinWeight;
-  const lightening = fragment.isBackFace ? 0.1 + Math.max(0, toneOffset) : gloss * computeSmoothstep(0.26, 0.08, shade);
+  const lighting = TONE.base + TONE.shade * shade - TONE.shadeRolloff * shade * shade + TONE.shadow * fragment.shadow;
+  const veinOcclusion = OCCLUSION.vein * relief * Math.exp(-Math.max(0, texel.veinDistance) / OCCLUSION.veinDistance);
+  const cellOcclusion = style.cellVeinOpacity ? 0 : OCCLUSION.cell * texel.cellVeinWeight;
+  const lightening = fragment.isBackFace
+    ? TONE.undersideLightening + Math.max(0, toneOffset)
+    : gloss * computeSmoothstep(...GLOSS_SHADE_RANGE, shade);
   const fraction = MathUtils.clamp(texel.x / length, 0, 1);
-  const tone = lighting + toneOffset + veinOcclusion + cellOcclusion + 0.1 * (0.5 - fraction) - lightening;
+  const tone = lighting + toneOffset + veinOcclusion + cellOcclusion + TONE.baseToTip * (0.5 - fraction) - lightening;
   if (style.venation !== "parallel") return quantizeTone(fragment, tone);
   // The noise is stretched along parallel veins, because isotropic noise resembles leaf spots.
   const y = (texel.y * 1.7) / (0.25 + Math.sin(fraction * Math.PI));
@@ -146,7 +159,9 @@ export function shadeBlade(material: BladeMaterial, fragment: Fragment): ShadedF
   const color = computeBaseColor(blade, fragment, texel, shade, tone);
   applyMarginColor(color, material, texel);
   color.lerp(veinColor, veinOpacity * computeSmoothstep(0.7, -0.5, texel.veinDistance) * (1 - 0.6 * fragment.shadow));
-  if (cellVeinOpacity) color.lerp(tone < 0.36 ? ramp(0.6) : veinColor, cellVeinOpacity * texel.cellVeinWeight);
+  if (cellVeinOpacity) {
+    color.lerp(tone < DARK_CELL_VEIN_TONE ? ramp(0.6) : veinColor, cellVeinOpacity * texel.cellVeinWeight);
+  }
   if (!fragment.isBackFace) applySpots(color, material, texel, tone);
   return { color, tone };
 }

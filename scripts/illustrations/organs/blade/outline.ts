@@ -1,10 +1,11 @@
 import { Vector3 } from "three";
-import { createCurve, parsePath } from "../../geometry/curve";
+import { createCurve } from "../../geometry/curve";
 import { type Frame, transformPoint } from "../../geometry/frame";
 import { computeSmoothstep, sampleRange } from "../../geometry/interpolation";
 import { sampleNoise } from "../../geometry/noise";
 import { type RandomSampler, sampleNoiseOffset } from "../../geometry/random";
 import type { BladeStyle, MarginStyle } from "./bladeStyle";
+import { parseProfilePoint } from "./profiles";
 
 /** One side of the flat blade; x runs along the midrib and `sign` is the sign of y. */
 export type HalfOutline = {
@@ -31,6 +32,11 @@ const SAMPLES_PER_UNIT = 1.4;
 const SMOOTH_SEGMENT_COUNT = 50;
 const SERRATE_PEAK = 0.74;
 const DEFAULT_IRREGULARITY = 0.3;
+/** Fraction of a tooth's height that lies inside the smooth outline. */
+const TOOTH_INSET = 0.4;
+/** Distances in midrib lengths over which teeth grow to full height, from the base and from each corner. */
+const BASAL_FADE_RANGE = [0.08, 0.34] as const;
+const CORNER_FADE_RANGE = [0, 0.08] as const;
 
 function parseProfile(style: BladeStyle, length: number, getRandom: RandomSampler): ProfilePoint[] {
   const lateralScale = length * (style.aspectRatio ? style.aspectRatio / 2 : 1) * getRandom(0.94, 1.06);
@@ -39,9 +45,9 @@ function parseProfile(style: BladeStyle, length: number, getRandom: RandomSample
     .trim()
     .split(/\s+/)
     .map((token) => {
-      const [{ x, y }] = parsePath(token.replace(/[!*]/g, ""));
+      const { x, y, suffix } = parseProfilePoint(token);
       const point = new Vector3(x * length + y * shear, y * lateralScale, 0);
-      return { point, isCorner: token.includes("!"), isLobeTip: token.includes("*") };
+      return { point, isCorner: suffix.includes("!"), isLobeTip: suffix.includes("*") };
     });
 }
 
@@ -81,7 +87,7 @@ function computeToothHeight(margin: MarginStyle, t: number, direction: number, n
   const phase = t * margin.count + 0.35 * sampleNoise(t * margin.count * 0.3, noiseOffset) + noiseOffset + 1;
   const shape = computeToothShape(margin.type, direction > 0 ? phase % 1 : 1 - (phase % 1));
   const variation = (margin.irregularity ?? DEFAULT_IRREGULARITY) * sampleNoise(Math.floor(phase) * 3.1, noiseOffset);
-  return (shape * (1 + variation) - 0.4) * margin.depth;
+  return (shape * (1 + variation) - TOOTH_INSET) * margin.depth;
 }
 
 function getNearestTipDirection(tipDistances: number[], distance: number): number {
@@ -105,7 +111,8 @@ export function createHalfOutline(
     const t = distance / perimeter;
     const direction = getNearestTipDirection(tipDistances, distance);
     const envelope =
-      computeSmoothstep(0.08, 0.34, distance / length) * computeSmoothstep(0, 0.08, cornerDistance / length);
+      computeSmoothstep(...BASAL_FADE_RANGE, distance / length) *
+      computeSmoothstep(...CORNER_FADE_RANGE, cornerDistance / length);
     const height = margin ? computeToothHeight(margin, t, direction, noiseOffset) * length * envelope : 0;
     const skew = margin?.type === "serrate" ? height * 0.5 * direction : 0;
     return mirrorPoint(

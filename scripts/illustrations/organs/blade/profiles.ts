@@ -1,4 +1,5 @@
 import { MathUtils } from "three";
+import { parsePoint } from "../../geometry/curve";
 import { interpolateValues } from "../../geometry/interpolation";
 
 /** Half outlines whose widest point has y = 1; `aspectRatio` sets the width. */
@@ -10,12 +11,11 @@ export const PROFILES = {
   obovate: "0,0.1 0.15,0.3 0.4,0.86 0.66,1 0.92,0.6 1,0",
   orbicular: "0,0.12 0.14,0.62 0.5,1 0.86,0.72 1,0",
   linear: "0,0.4 0.1,0.92 0.45,1 0.85,0.85 1,0",
-  cordate: "0,0 -0.09,0.2 -0.11,0.52 0.04,0.9 0.28,1 0.58,0.7 0.84,0.22 1,0",
   obcordate: "0,0.04 0.3,0.42 0.66,0.92 0.96,0.96 1.13,0.58 1.1,0.22 1,0",
   sagittate: "0,0 -0.1,0.12 -0.27,0.28 -0.38,0.56 -0.36,0.8* -0.2,1 0.04,0.98 0.3,0.92 0.6,0.67 0.86,0.25 1,0",
 };
 
-export type PalmateProfileOptions = {
+type PalmateProfileOptions = {
   /** Odd number of lobes. */
   lobeCount: number;
   /** Degrees between the midrib and the outermost lobe, up to about 140. */
@@ -27,7 +27,7 @@ export type PalmateProfileOptions = {
   isPointed?: boolean;
 };
 
-export type PinnatifidProfileOptions = {
+type PinnatifidProfileOptions = {
   pairCount: number;
   /** Fraction of the half-width that each sinus removes. */
   sinusDepth: number;
@@ -37,16 +37,22 @@ export type PinnatifidProfileOptions = {
   sweep: number;
   /** Fraction of the midrib that the terminal lobe occupies. */
   terminalLength?: number;
-  isRounded?: boolean;
 };
 
-function formatPoint(x: number, y: number, suffix: string = ""): string {
+/** Splits one point of a profile into its coordinates and its "!" and "*" suffix. */
+export function parseProfilePoint(token: string): { x: number; y: number; suffix: string } {
+  const coordinates = token.replace(/[!*]/g, "");
+  const { x, y } = parsePoint(coordinates);
+  return { x, y, suffix: token.slice(coordinates.length) };
+}
+
+export function formatProfilePoint(x: number, y: number, suffix: string = ""): string {
   return `${x.toFixed(4)},${y.toFixed(4)}${suffix}`;
 }
 
 function formatPolarPoint(degrees: number, radius: number, suffix: string = ""): string {
   const radians = MathUtils.degToRad(degrees);
-  return formatPoint(radius * Math.cos(radians), radius * Math.sin(radians), suffix);
+  return formatProfilePoint(radius * Math.cos(radians), radius * Math.sin(radians), suffix);
 }
 
 /** Palmately lobed profile, for `venation: "palmate"` without `aspectRatio`. */
@@ -74,16 +80,16 @@ export function createPalmateProfile(options: PalmateProfileOptions): string {
 
 /** Pinnately lobed profile, for `venation: "pinnate"` without `aspectRatio`. */
 export function createPinnatifidProfile(options: PinnatifidProfileOptions): string {
-  const { pairCount, sinusDepth, halfWidths, sweep, terminalLength = 0.25, isRounded = false } = options;
+  const { pairCount, sinusDepth, halfWidths, sweep, terminalLength = 0.25 } = options;
   const step = (1 - terminalLength) / pairCount;
-  const formatSheared = (x: number, y: number, suffix?: string): string => formatPoint(x + y * sweep, y, suffix);
+  const formatSheared = (x: number, y: number, suffix?: string): string => formatProfilePoint(x + y * sweep, y, suffix);
   const points = ["0,0.012"];
   for (let index = 0; index < pairCount; index++) {
     const halfWidth = interpolateValues(halfWidths, index / Math.max(pairCount - 1, 1));
-    const shoulderWidth = halfWidth * (1 - sinusDepth * (isRounded ? 0.3 : 0.5));
+    const shoulderWidth = halfWidth * (1 - sinusDepth * 0.5);
     points.push(
       formatSheared((index + 0.16) * step, shoulderWidth),
-      formatSheared((index + 0.55) * step, halfWidth, isRounded ? "*" : "*!"),
+      formatSheared((index + 0.55) * step, halfWidth, "*!"),
       formatSheared((index + 0.88) * step, shoulderWidth),
       formatSheared((index + 1) * step, halfWidth * (1 - sinusDepth), "!"),
     );

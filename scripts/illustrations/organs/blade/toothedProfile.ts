@@ -2,8 +2,9 @@ import { MathUtils } from "three";
 import { createCurve, parsePath } from "../../geometry/curve";
 import { transformPoint } from "../../geometry/frame";
 import { sampleRange } from "../../geometry/interpolation";
+import { formatProfilePoint, parseProfilePoint } from "./profiles";
 
-export type ToothedProfileOptions = {
+type ToothedProfileOptions = {
   /** Untoothed half outline as "x,y" points in midrib lengths. */
   outline: string;
   toothCount: number;
@@ -25,13 +26,13 @@ export function createToothedProfile(options: ToothedProfileOptions): string {
   const curve = createCurve(parsePath(outline).map((point) => point.multiplyScalar(CURVE_SCALE)));
   const formatMarginPoint = (t: number, height: number): string => {
     const point = transformPoint(curve.getPoint(t).divideScalar(CURVE_SCALE), curve.getFrame(t), 0, height, 0);
-    return `${point.x.toFixed(4)},${point.y.toFixed(4)}`;
+    return formatProfilePoint(point.x, point.y);
   };
   const base = sampleRange(BASE_SEGMENT_COUNT, (fraction) => formatMarginPoint(fraction * range[0], 0));
   const teeth = sampleRange(toothCount - 1, (_, index) =>
     (index < veinlessCount ? tooth.replace("*", "") : tooth).split(" ").map((token) => {
-      const [{ x, y }] = parsePath(token.replace(/[!*]/g, ""));
-      return formatMarginPoint(MathUtils.lerp(...range, (index + x) / toothCount), y) + token.replace(/[^!*]/g, "");
+      const { x, y, suffix } = parseProfilePoint(token);
+      return formatMarginPoint(MathUtils.lerp(...range, (index + x) / toothCount), y) + suffix;
     }),
   );
   return [...base, ...teeth.flat(), "1,0"].join(" ");

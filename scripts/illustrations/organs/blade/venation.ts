@@ -34,6 +34,10 @@ const BRANCH_ANGLES = [72, 56, 48, 42, 34];
 const LOBED_BRANCH_ANGLES = [50, 44, 38];
 const TRACE_STEP_RATIO = 0.014;
 const MAXIMUM_TRACE_STEPS = 70;
+/** A secondary vein starts closer to its rib by `initialReduction`, then bends towards the tip at each step. */
+const DIVERGENCE = { initialReduction: 0.55, decaySteps: 1.6, reductionPerStep: 0.0105 };
+/** Secondary veins start along this `extent` of a rib; an `exponent` above 1 crowds them at its base. */
+const SECONDARY_SPACING = { exponent: 1.12, extent: 0.84, netOffset: 0.04 };
 const NET_INSET_RATIO = 0.062;
 const BORDER_INSET_RATIO = 0.045;
 const BORDER_SEGMENT_COUNT = 160;
@@ -84,7 +88,8 @@ function traceSecondaryVein(side: RibSide, t: number, inset: number): Vector3[] 
   for (let step = 0; step < MAXIMUM_TRACE_STEPS; step++) {
     const point = points[step];
     if (step > 2 && !isInsideRibRegion(side, point, inset)) break;
-    const divergence = (1 - 0.55 * Math.exp(-step / 1.6)) * (1 - step * 0.0105);
+    const { initialReduction, decaySteps, reductionPerStep } = DIVERGENCE;
+    const divergence = (1 - initialReduction * Math.exp(-step / decaySteps)) * (1 - step * reductionPerStep);
     const jitter = 5 * sampleNoise((point.x / length) * 6 + noiseOffset, (point.y / length) * 6);
     const angle = Math.atan2(forward.y, forward.x) + side.sign * MathUtils.degToRad(branchAngle * divergence + jitter);
     points.push(offsetPoint(point, Math.cos(angle) * stepLength, Math.sin(angle) * stepLength));
@@ -135,8 +140,10 @@ function createBranchedVenation(side: RibSide, getRandom: RandomSampler): Venati
   const count = Math.round((style.veinCount * side.rib.curve.length) / length);
   const width = side.rib.width * VEIN_WIDTH_RATIOS.secondary;
   const taper = style.venation === "bordered" ? 0 : undefined;
+  const { exponent, extent, netOffset } = SECONDARY_SPACING;
   const secondaries = Array.from({ length: count }, (_, index) => {
-    const t = ((index + getRandom(0.1, 0.55)) / count) ** 1.12 * 0.84 + (style.venation === "net" ? 0.04 : 0);
+    const t =
+      ((index + getRandom(0.1, 0.55)) / count) ** exponent * extent + (style.venation === "net" ? netOffset : 0);
     return { points: traceSecondaryVein(side, t, computeVeinInset(side.blade, t)), width, taper };
   }).filter(({ points }) => points.length > 4);
   const hatchCount = length < MINIMUM_HATCHED_LENGTH ? 0 : Math.ceil(side.rib.curve.length / HATCH_SPACING);

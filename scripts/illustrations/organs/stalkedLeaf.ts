@@ -1,5 +1,5 @@
 import { CubicBezierCurve3, type Vector3 } from "three";
-import { type Curve, type PathInput, createCurve } from "../geometry/curve";
+import { type Curve, type PathInput, createCurve, parsePath } from "../geometry/curve";
 import { movePoint, offsetPoint } from "../geometry/frame";
 import { computeSmoothstep, interpolateValues, sampleRange } from "../geometry/interpolation";
 import type { Scene } from "../rendering/scene";
@@ -7,13 +7,19 @@ import { type Blade, type BladeOptions, addBlade } from "./blade/blade";
 import type { BladeStyle } from "./blade/bladeStyle";
 import { type Stem, type StemStyle, addStem } from "./stem";
 
+type StalkedLeafOptions = BladeOptions & {
+  /** Points of the petiole before the blade; it continues into the midrib. */
+  petiolePath: PathInput;
+  petiole: StemStyle & { radii: number[] };
+};
+
 export type LeafPlacement = Partial<BladeOptions> & {
   midrib: PathInput;
   /** Index of the stem's control point that bears the leaf; defaults to 0. */
   nodeIndex?: number;
 };
 
-export type PlacedLeavesOptions = {
+type StalkedLeavesOptions = {
   blade: BladeStyle;
   placements: LeafPlacement[];
   /** Radii from the node to the base of the blade, as fractions of the blade length. */
@@ -23,7 +29,7 @@ export type PlacedLeavesOptions = {
   endsAtBlade?: boolean;
 };
 
-export type PlacedLeaf = {
+type StalkedLeaf = {
   blade: Blade;
   petiole: Stem;
 };
@@ -61,7 +67,7 @@ function computePetioleRadii(
 }
 
 /** Adds blades along explicit midribs, and joins each one to a node of `stem` with a curved petiole. */
-export function addPlacedLeaves(scene: Scene, stem: Curve, options: PlacedLeavesOptions): PlacedLeaf[] {
+export function addStalkedLeaves(scene: Scene, stem: Curve, options: StalkedLeavesOptions): StalkedLeaf[] {
   const overlap = options.endsAtBlade ? 0 : MIDRIB_OVERLAP;
   return options.placements.map(({ nodeIndex = 0, ...placement }) => {
     const blade = addBlade(scene, { ...options.blade, ...placement });
@@ -69,4 +75,14 @@ export function addPlacedLeaves(scene: Scene, stem: Curve, options: PlacedLeaves
     const radii = computePetioleRadii(options.petioleRadiusRatios, createCurve(path).length, blade.length, overlap);
     return { blade, petiole: addStem(scene, { ...options.petiole, path, radii }) };
   });
+}
+
+/** Adds a leaf whose petiole and midrib both follow explicit paths. */
+export function addStalkedLeaf(scene: Scene, options: StalkedLeafOptions): StalkedLeaf {
+  const blade = addBlade(scene, options);
+  const overlap = [blade.getPoint(0), blade.getPoint(0.09), offsetPoint(blade.getPoint(0.2), 0, 0, -4)];
+  return {
+    blade,
+    petiole: addStem(scene, { ...options.petiole, path: [...parsePath(options.petiolePath), ...overlap] }),
+  };
 }
