@@ -1,11 +1,11 @@
 import type { Habitat, PlantPart, PoisonousPlant, Species } from "@/lib/catalogueTypes";
-import { createNameMatcher } from "@/lib/nameMatching";
+import { createExactMatcher, createSubstringMatcher, splitWords } from "@/lib/nameMatching";
 
 type SearchablePlant = Species | PoisonousPlant;
 
 export type CatalogueFilters = { query: string; habitats: Habitat[]; parts: PlantPart[] };
 
-function getDisplayedNames(plant: SearchablePlant): string[] {
+export function getDisplayedNames(plant: SearchablePlant): string[] {
   return ["commonName" in plant ? plant.commonName : plant.name, plant.scientificName];
 }
 
@@ -13,26 +13,28 @@ function getAlternativeNames(plant: SearchablePlant): string[] {
   return [...plant.otherNames, ...plant.synonyms];
 }
 
-function searchPlants<Plant extends SearchablePlant>(plants: Plant[], query: string): Plant[] {
-  const matchesName = createNameMatcher(query);
-  return plants.filter(
-    (plant) => getDisplayedNames(plant).some(matchesName) || getAlternativeNames(plant).some(matchesName),
-  );
+export function getAllNames(plant: SearchablePlant): string[] {
+  return [...getDisplayedNames(plant), ...getAlternativeNames(plant)];
 }
 
 /** A blank `query` returns every species. */
 export function searchSpecies(catalogue: Species[], query: string): Species[] {
-  return searchPlants(catalogue, query);
+  const matchesName = createSubstringMatcher(query);
+  return catalogue.filter((species) => getAllNames(species).some(matchesName));
 }
 
-/** A blank `query` returns no plants. */
+/** Also matches a name that is one word of `query`, so that "yew berries" gives a warning. A blank `query` gives none. */
 export function searchPoisonousPlants(plants: PoisonousPlant[], query: string): PoisonousPlant[] {
-  return query.trim() === "" ? [] : searchPlants(plants, query);
+  const words = splitWords(query);
+  if (words.length === 0) return [];
+
+  const matchers = [createSubstringMatcher(query), ...words.map(createExactMatcher)];
+  return plants.filter((plant) => matchers.some((matchesName) => getAllNames(plant).some(matchesName)));
 }
 
 /** Names the folk name or synonym that matches `query`, unless a name that the row already shows matches too. */
 export function getMatchedNameLabel(plant: SearchablePlant, query: string): string | undefined {
-  const matchesName = createNameMatcher(query);
+  const matchesName = createSubstringMatcher(query);
   if (getDisplayedNames(plant).some(matchesName)) return undefined;
 
   const matchedName = getAlternativeNames(plant).find(matchesName);

@@ -8,6 +8,7 @@ function searchIds(query) {
 
 test.each([
   ["a folk name", "ramsons", "wild-garlic"],
+  ["a synonym", "Halimione", "sea-purslane"],
   ["added spacing", "rose hip", "rosehip"],
   ["removed spacing", "crabapple", "crab-apple"],
   ["a hyphen", "sea-beet", "sea-beet"],
@@ -31,6 +32,13 @@ test("a near miss finds nothing", () => {
 
 test("a query never matches across the end of one word and the start of the next", () => {
   expect(searchIds("ldgar")).toEqual([]);
+});
+
+test.each([
+  ["lilies of the valley", "lily-of-the-valley"],
+  ["yew tree", "yew"],
+])("%s finds its poisonous plant", (query, expectedId) => {
+  expect(searchPoisonousPlants(POISONOUS_PLANTS, query)).toMatchObject([{ id: expectedId }]);
 });
 
 describe.each(POISONOUS_PLANTS)("$name", (plant) => {
