@@ -4,6 +4,12 @@ import { Text, type TextProps } from "react-native";
 import { useTheme } from "@/hooks/useTheme";
 import { FONT_FAMILIES, TEXT_VARIANTS, type ColorToken, type FontFace, type TextVariant } from "@/lib/designTokens";
 
+/**
+ * Yoga can round a text box down by a fraction of a point, and iOS then drops its last line (react-native #53450).
+ * Lines that are this much shorter always fit.
+ */
+const LINE_HEIGHT_EPSILON = 0.01;
+
 type AppTextProps = TextProps & { variant?: TextVariant; face?: FontFace; color?: ColorToken };
 
 export default function AppText({
@@ -20,7 +26,7 @@ export default function AppText({
   return (
     <Text
       maxFontSizeMultiplier={maxFontScale}
-      style={[{ fontSize, lineHeight, fontFamily, color: palette[color] }, style]}
+      style={[{ fontSize, lineHeight: lineHeight - LINE_HEIGHT_EPSILON, fontFamily, color: palette[color] }, style]}
       {...textProps}
     />
   );
