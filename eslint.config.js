@@ -1,5 +1,6 @@
 const { defineConfig } = require("eslint/config");
 const expoConfig = require("eslint-config-expo/flat");
+const globals = require("globals");
 
 const UI_LAYERS = ["app", "screens", "components", "hooks", "stores"];
 const TOOLING_DIRECTORIES = ["dev", "tests", "scripts"];
@@ -55,7 +56,9 @@ module.exports = defineConfig([
     },
   },
   {
-    files: ["**/*.config.js"],
-    languageOptions: { globals: { __dirname: "readonly" } },
+    // tsc does not check these files, so ESLint reports their undefined names.
+    files: ["tests/**", "**/*.config.js"],
+    languageOptions: { globals: { ...globals.node, ...globals.jest } },
+    rules: { "no-undef": "error" },
   },
 ]);

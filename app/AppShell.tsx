@@ -7,7 +7,7 @@ import ErrorBoundary from "@/app/ErrorBoundary";
 import AppNavigator from "@/app/navigation/AppNavigator";
 import ToastHost from "@/app/ToastHost";
 import { useAppLifecycle } from "@/hooks/useAppLifecycle";
-import { usePhotoCleanup } from "@/hooks/usePhotoMaintenance";
+import { useFileCleanup } from "@/hooks/useFileMaintenance";
 import { usePreferences } from "@/hooks/useStores";
 import { createTheme, ThemeContext } from "@/hooks/useTheme";
 import FirstRunScreen from "@/screens/FirstRunScreen";
@@ -20,7 +20,7 @@ export default function AppShell(): ReactNode {
   const theme = createTheme(isHighContrast, fontScale);
 
   useAppLifecycle();
-  usePhotoCleanup();
+  useFileCleanup();
   useEffect(() => {
     SplashScreen.hide();
   }, []);

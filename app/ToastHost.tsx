@@ -12,12 +12,13 @@ const ANIMATION_DURATION_MS = 180;
 const TAB_BAR_GAP = 16;
 
 const TOAST_CONFIG: ToastConfig = {
-  message: ({ text1, isVisible }) => <MessageToast message={text1} isVisible={isVisible} />,
+  message: ({ text1, isVisible, hide }) => <MessageToast message={text1} isVisible={isVisible} onDismiss={hide} />,
 };
 
 export default function ToastHost(): ReactNode {
   const insets = useSafeAreaInsets();
   const isMotionReduced = useReducedMotion();
+  const hasUndoFailed = useUndo((state) => state.hasUndoFailed);
   const clearDeletedEntries = useUndo((state) => state.clearDeletedEntries);
 
   return (
@@ -26,6 +27,8 @@ export default function ToastHost(): ReactNode {
       type="message"
       position="bottom"
       bottomOffset={insets.bottom + TAB_BAR_HEIGHT + TAB_BAR_GAP}
+      swipeable={false}
+      autoHide={!hasUndoFailed}
       visibilityTime={VISIBILITY_DURATION_MS}
       animationConfig={{ type: "timing", duration: isMotionReduced ? 0 : ANIMATION_DURATION_MS }}
       onHide={clearDeletedEntries}

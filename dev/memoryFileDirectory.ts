@@ -1,7 +1,7 @@
 import type { FileDirectory, ReadableFile } from "@/lib/fileTypes";
 
-export function createMemoryFile(name: string, bytes: Uint8Array): ReadableFile {
-  return { name, size: bytes.length, readBytes: async (offset, length) => bytes.slice(offset, offset + length) };
+export function createMemoryFile(bytes: Uint8Array): ReadableFile {
+  return { size: bytes.length, readBytes: async (offset, length) => bytes.slice(offset, offset + length) };
 }
 
 /** `getFileUri` returns a JPEG data URI, which has no content if the file does not exist. */

@@ -1,7 +1,7 @@
 import { AccessibilityInfo } from "react-native";
-import Toast from "react-native-toast-message";
+import Toast, { type ToastOptions } from "react-native-toast-message";
 
-export function showToast(message: string, { autoHide }: { autoHide: boolean } = { autoHide: true }): void {
-  Toast.show({ type: "message", text1: message, autoHide });
+export function showToast(message: string, options?: Pick<ToastOptions, "autoHide">): void {
+  Toast.show({ text1: message, ...options });
   AccessibilityInfo.announceForAccessibility(message);
 }

@@ -7,7 +7,7 @@ import {
 } from "@tanstack/react-query";
 
 import { QUERY_KEYS } from "@/hooks/queryKeys";
-import { usePendingPhotoRecovery } from "@/hooks/usePhotoMaintenance";
+import { usePendingPhotoRecovery } from "@/hooks/useFileMaintenance";
 import { useServices } from "@/hooks/useServices";
 import { deleteDraft, listDrafts, type LogDraft } from "@/lib/logDrafts";
 import type { LogFormValues } from "@/lib/logForm";

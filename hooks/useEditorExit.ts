@@ -1,28 +1,14 @@
-import { usePreventRemove } from "@react-navigation/native";
-import { useEffect, useEffectEvent, useState } from "react";
+import { useEffect, useEffectEvent } from "react";
 
-import { useDeleteDraft } from "@/hooks/useDrafts";
-import { useServices } from "@/hooks/useServices";
 import { useStackNavigation } from "@/hooks/useStackNavigation";
-import { DISCARD_CONFIRMATION } from "@/lib/messages";
 
-type ExitReason = "added" | "updated" | "deleted" | "discarded";
+export type ExitReason = "added" | "updated" | "deleted" | "discarded";
 
-type EditorExit = { isExiting: boolean; exitEditor(reason: ExitReason): void };
-
-/** Asks before a changed form is left by any route: Cancel, Android Back or the iOS back gesture. */
-export function useEditorExit(entryId: string, hasChanges: boolean): EditorExit {
+/** Leaves the editor once `exitReason` is set. Call it after `usePreventRemove`, which must be released first. */
+export function useEditorExit(entryId: string, exitReason: ExitReason | null): void {
   const navigation = useStackNavigation();
-  const { dialogService } = useServices();
-  const deleteDraft = useDeleteDraft();
-  const [exitReason, setExitReason] = useState<ExitReason | null>(null);
-
-  usePreventRemove(hasChanges && exitReason === null, async () => {
-    if (await dialogService.requestConfirmation(DISCARD_CONFIRMATION)) setExitReason("discarded");
-  });
 
   const leaveScreen = useEffectEvent((reason: ExitReason) => {
-    deleteDraft(entryId);
     navigation.goBack();
     if (reason === "added" || reason === "updated") {
       const params = reason === "added" ? { addedEntryId: entryId } : undefined;
@@ -30,10 +16,7 @@ export function useEditorExit(entryId: string, hasChanges: boolean): EditorExit 
     }
   });
 
-  // Navigation waits for the render that releases `usePreventRemove`, which would otherwise block it.
   useEffect(() => {
     if (exitReason) leaveScreen(exitReason);
   }, [exitReason]);
-
-  return { isExiting: exitReason !== null, exitEditor: setExitReason };
 }

@@ -45,7 +45,7 @@ export function useUndoDeletion(): (() => void) | null {
   const { logRepository } = useServices();
   const refreshLog = useRefreshLog();
   const deletedEntries = useUndo((state) => state.deletedEntries);
-  const addDeletedEntries = useUndo((state) => state.addDeletedEntries);
+  const recordFailedUndo = useUndo((state) => state.recordFailedUndo);
 
   const { mutate: restoreEntries } = useMutation({
     mutationFn: (entries: LogEntry[]) => logRepository.mergeEntries(entries),
@@ -53,7 +53,7 @@ export function useUndoDeletion(): (() => void) | null {
     onSuccess: refreshLog,
     onError: (_error, entries) => {
       // These entries exist only in memory, so Undo stays available until the user dismisses it.
-      addDeletedEntries(entries);
+      recordFailedUndo(entries);
       showToast(SAVE_ERROR_MESSAGE, { autoHide: false });
     },
   });

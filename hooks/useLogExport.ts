@@ -1,5 +1,6 @@
 import { useMutation, type UseMutationResult } from "@tanstack/react-query";
 
+import { useBackgroundErrorToast } from "@/hooks/useBackgroundErrorToast";
 import { useServices } from "@/hooks/useServices";
 import { usePreferences } from "@/hooks/useStores";
 import { createBackup, type BackupResult } from "@/lib/backup/createBackup";
@@ -11,6 +12,7 @@ import type { ExportResult } from "@/lib/export/textExport";
 export function useCreateBackup(onProgress: ProgressListener): UseMutationResult<BackupResult, Error, void> {
   const { logRepository, fileService } = useServices();
   const recordBackup = usePreferences((state) => state.recordBackup);
+  const reportBackgroundError = useBackgroundErrorToast("Couldn’t create the backup. Try again.");
 
   return useMutation({
     mutationFn: async () => {
@@ -20,6 +22,7 @@ export function useCreateBackup(onProgress: ProgressListener): UseMutationResult
       return result;
     },
     onSuccess: recordBackup,
+    onError: reportBackgroundError,
   });
 }
 

@@ -12,7 +12,7 @@ import {
 } from "@/lib/logForm";
 import type { StackParamList } from "@/lib/routeTypes";
 
-type LogForm = {
+export type LogForm = {
   values: LogFormValues;
   /** Empty until the first call to `validateForm`, and current from then on. */
   errors: LogFormErrors;

@@ -1,5 +1,6 @@
 import { useMutation, type UseMutationResult } from "@tanstack/react-query";
 
+import { useBackgroundErrorToast } from "@/hooks/useBackgroundErrorToast";
 import { useRefreshLog } from "@/hooks/useLogQueries";
 import { useServices } from "@/hooks/useServices";
 import { inspectBackup, type BackupPreview } from "@/lib/backup/inspectBackup";
@@ -21,6 +22,7 @@ export function usePickBackup(): UseMutationResult<BackupPreview | null, Error, 
 export function useRestoreBackup(onProgress: ProgressListener): UseMutationResult<void, Error, BackupPreview> {
   const { logRepository, fileService, hapticService } = useServices();
   const refreshLog = useRefreshLog();
+  const reportBackgroundError = useBackgroundErrorToast("Couldn’t restore the backup. Your log is unchanged.");
 
   return useMutation({
     // Restores run in sequence, because a failed one deletes the photos that it wrote.
@@ -33,5 +35,6 @@ export function useRestoreBackup(onProgress: ProgressListener): UseMutationResul
       hapticService.playSuccess();
       refreshLog();
     },
+    onError: reportBackgroundError,
   });
 }

@@ -7,7 +7,7 @@ const MAX_CLOCK_SKEW_MS = DAY_MS;
 
 export const INACTIVE_ENTITLEMENT: Entitlement = { active: false, plan: null, expiresAt: null };
 
-/** "unconfirmed" gives free-tier access: the last answer was active, but it is too old to trust. */
+/** "unconfirmed" gives free-tier access: the last answer was active, but it has since expired or gone stale. */
 export type PremiumStatus = "active" | "unconfirmed" | "free";
 
 export function isPremiumActive(entitlementCache: EntitlementCache | null, now: Date): boolean {

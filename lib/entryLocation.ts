@@ -1,10 +1,12 @@
 import { formatGridReference } from "@/lib/gridReference";
 import type { LogEntry } from "@/lib/logTypes";
-import { formatCoordinates } from "@/lib/position";
+import { formatCoordinates, getEntryPosition, isApproximate } from "@/lib/position";
 
 /** Returns the place name, or failing that the grid reference or coordinates. */
-export function formatEntryLocation({ locationLabel, latitude, longitude }: LogEntry): string | null {
-  if (locationLabel !== null) return locationLabel;
-  if (latitude === null || longitude === null) return null;
-  return formatGridReference({ latitude, longitude }) ?? formatCoordinates({ latitude, longitude });
+export function formatEntryLocation(entry: LogEntry): string | null {
+  const position = getEntryPosition(entry);
+  if (entry.locationLabel !== null || position === null) return entry.locationLabel;
+
+  const positionText = formatGridReference(position) ?? formatCoordinates(position);
+  return isApproximate(position) ? `${positionText} (approximate)` : positionText;
 }

@@ -2,7 +2,6 @@ export type FileFormat = "zip" | "csv" | "gpx";
 
 /** A file with random access, so that a large one is never held in memory. */
 export type ReadableFile = {
-  name: string;
   /** In bytes. */
   size: number;
   /** Resolves to fewer than `length` bytes only at the end of the file. */
@@ -30,6 +29,7 @@ export type FileService = {
   temporaryDirectory: FileDirectory;
   /** Resolves to null if the user cancels. The file is readable until another is picked or a temporary file is written. */
   pickFile(): Promise<ReadableFile | null>;
+  deleteExpiredFiles(): Promise<void>;
   /** Opens the share sheet for a file in `temporaryDirectory`. Also resolves if the user cancels. */
   shareFile(name: string, format: FileFormat): Promise<void>;
 };

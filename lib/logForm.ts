@@ -1,6 +1,7 @@
 import { toLocalDate } from "@/lib/dates";
 import { MAX_LOCATION_LABEL_LENGTH, MAX_NOTES_LENGTH } from "@/lib/logLimits";
 import type { LogEntry, Position } from "@/lib/logTypes";
+import { getEntryPosition } from "@/lib/position";
 import { formatInteger } from "@/lib/textFormatting";
 
 export type LogFormValues = {
@@ -20,8 +21,8 @@ export function createBlankFormValues(today: string, speciesId: string = ""): Lo
 }
 
 export function toFormValues(entry: LogEntry): LogFormValues {
-  const { speciesId, foundOn, latitude, longitude, accuracyMeters, notes, photoFileNames } = entry;
-  const position = latitude === null || longitude === null ? null : { latitude, longitude, accuracyMeters };
+  const { speciesId, foundOn, notes, photoFileNames } = entry;
+  const position = getEntryPosition(entry);
   return { speciesId, foundOn, locationLabel: entry.locationLabel ?? "", position, notes, photoFileNames };
 }
 

@@ -16,8 +16,9 @@ export async function attachPendingPhoto({ keyValueStorage, photoService }: Phot
   const draft = (await listDrafts(keyValueStorage)).find((candidate) => candidate.isAwaitingPhoto);
   if (!draft) return;
 
-  const result = await photoService.recoverPendingPhoto();
-  const recoveredFileNames = result.status === "stored" ? [result.fileName] : [];
+  // The flag is cleared even after a failure, or this draft would receive the next draft's photo.
+  const result = await photoService.recoverPendingPhoto().catch(() => null);
+  const recoveredFileNames = result?.status === "stored" ? [result.fileName] : [];
   const values = { ...draft.values, photoFileNames: [...draft.values.photoFileNames, ...recoveredFileNames] };
   await writeDraft(keyValueStorage, { entryId: draft.entryId, values, isAwaitingPhoto: false });
 }

@@ -1,10 +1,10 @@
 import { awaitWithTimeout } from "@/lib/awaitWithTimeout";
 import type { LocationService } from "@/lib/deviceTypes";
-import type { Coordinates, Position } from "@/lib/logTypes";
+import type { Coordinates, LogEntry, Position } from "@/lib/logTypes";
 import { formatInteger } from "@/lib/textFormatting";
 
 const POSITION_TIMEOUT_MS = 20_000;
-const COORDINATE_DECIMAL_PLACES = 5;
+export const COORDINATE_DECIMAL_PLACES = 5;
 const MAX_PRECISE_ACCURACY_METERS = 100;
 
 function roundCoordinate(degrees: number): number {
@@ -23,13 +23,21 @@ export async function requestPosition(locationService: LocationService): Promise
   };
 }
 
+export function getEntryPosition({ latitude, longitude, accuracyMeters }: LogEntry): Position | null {
+  return latitude === null || longitude === null ? null : { latitude, longitude, accuracyMeters };
+}
+
+export function isApproximate({ accuracyMeters }: Position): boolean {
+  return accuracyMeters !== null && accuracyMeters > MAX_PRECISE_ACCURACY_METERS;
+}
+
 export function formatCoordinates({ latitude, longitude }: Coordinates): string {
   return `${latitude.toFixed(COORDINATE_DECIMAL_PLACES)}, ${longitude.toFixed(COORDINATE_DECIMAL_PLACES)}`;
 }
 
-export function formatAccuracy(accuracyMeters: number | null): string | null {
-  if (accuracyMeters === null) return null;
+export function formatAccuracy(position: Position): string | null {
+  if (position.accuracyMeters === null) return null;
 
-  const radiusText = `within ${formatInteger(accuracyMeters)}\u00A0m`;
-  return accuracyMeters > MAX_PRECISE_ACCURACY_METERS ? `approximate, ${radiusText}` : radiusText;
+  const radiusText = `within ${formatInteger(position.accuracyMeters)}\u00A0m`;
+  return isApproximate(position) ? `approximate, ${radiusText}` : radiusText;
 }

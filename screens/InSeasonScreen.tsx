@@ -63,7 +63,7 @@ export default function InSeasonScreen(): ReactNode {
         <MonthSelector shownMonth={shownMonth} currentMonth={currentMonth} onSelectMonth={selectMonth} />
         {!isCurrentMonth && (
           <Button
-            label={`Back to this month, ${getMonthName(currentMonth)}`}
+            label={`Back to ${getMonthName(currentMonth)}`}
             iconName="arrow-undo"
             variant="tonal"
             onPress={() => selectMonth(currentMonth)}

@@ -11,7 +11,6 @@ import LoadingIndicator from "@/components/ui/LoadingIndicator";
 import RoundButton from "@/components/ui/RoundButton";
 import ScreenTitle from "@/components/ui/ScreenTitle";
 import SearchField from "@/components/ui/SearchField";
-import StatusIcon from "@/components/ui/StatusIcon";
 import StatusMessage from "@/components/ui/StatusMessage";
 import { useLogPages, useRefreshLog } from "@/hooks/useLogQueries";
 import { useStackNavigation, type ScreenProps } from "@/hooks/useStackNavigation";
@@ -25,7 +24,7 @@ function SearchableLog(): ReactNode {
   const isPremium = useIsPremium();
   const refreshLog = useRefreshLog();
   const [query, setQuery] = useState("");
-  const { data, isError, isPending, isPlaceholderData, fetchNextPage } = useLogPages(query);
+  const { data, isError, isPending, isPlaceholderData, hasNextPage, fetchNextPage } = useLogPages(query);
 
   const entries = data && !isError ? data.pages.flat() : [];
   const isLoading = isPending || isPlaceholderData;
@@ -35,17 +34,16 @@ function SearchableLog(): ReactNode {
     navigation.navigate("LogEntryEditor", {});
   }
 
+  function loadNextPage(): void {
+    // After a failed refresh, fetching a page would present the outdated pages as current.
+    if (hasNextPage && !isError) void fetchNextPage({ cancelRefetch: false });
+  }
+
   function renderEmptyState(): ReactElement {
     if (isError) return <LogReadError onRetry={refreshLog} />;
     if (isLoading) return <LoadingIndicator label="Loading your log" />;
     if (isLogEmpty) return <EmptyLog onAddEntry={addEntry} />;
-    return (
-      <StatusMessage
-        graphic={<StatusIcon name="search" />}
-        title="No finds match"
-        message="Try a plant, a place or a word from your notes."
-      />
-    );
+    return <StatusMessage title="No finds match" message="Try a plant, a place or a word from your notes." />;
   }
 
   const header = (
@@ -58,12 +56,7 @@ function SearchableLog(): ReactNode {
 
   return (
     <View style={[tw`flex-1`, { paddingTop: insets.top }]}>
-      <LogEntryList
-        entries={entries}
-        header={header}
-        emptyState={renderEmptyState()}
-        onEndReached={() => fetchNextPage({ cancelRefetch: false })}
-      />
+      <LogEntryList entries={entries} header={header} emptyState={renderEmptyState()} onEndReached={loadNextPage} />
       {!isLogEmpty && (
         <RoundButton
           label="Add a find"

@@ -36,14 +36,9 @@ export default function PaywallScreen({ route, navigation }: ScreenProps<"Paywal
 
   return (
     <View style={[tw`flex-1 bg-primary-container`, { paddingTop: insets.top }]}>
-      <RoundButton
-        label="Close"
-        iconName="close"
-        onPress={navigation.goBack}
-        style={[tw`absolute right-4 z-10 mt-2`, { top: insets.top }]}
-      />
+      <RoundButton label="Close" iconName="close" onPress={navigation.goBack} style={tw`my-1 mr-4 self-end`} />
       <ScrollView style={tw`bg-background`} contentContainerStyle={{ paddingBottom: insets.bottom }}>
-        <View style={tw`bg-primary-container pb-2 pt-10`}>
+        <View style={tw`bg-primary-container pb-2`}>
           <IllustrationBanner />
         </View>
 

@@ -28,9 +28,8 @@ export function createDeviceFileDirectory(getDirectory: () => Directory): FileDi
   };
 }
 
-export function createReadableFile(name: string, file: File): ReadableFile {
+export function createReadableFile(file: File): ReadableFile {
   return {
-    name,
     size: file.size,
     readBytes: async (offset, length) =>
       runWithHandle(file, FileMode.ReadOnly, (handle) => {

@@ -1,6 +1,7 @@
 import { getDocumentAsync } from "expo-document-picker";
 import { Directory, File, Paths } from "expo-file-system";
 import { shareAsync, type SharingOptions } from "expo-sharing";
+import { Platform } from "react-native";
 import type { FileDirectory, FileFormat, FileService, ReadableFile } from "@/lib/fileTypes";
 import {
   createDeviceFileDirectory,
@@ -26,6 +27,7 @@ export function createDeviceFileService(): FileService {
     photoDirectory: createDeviceFileDirectory(getPhotoDirectory),
     temporaryDirectory,
     pickFile,
+    deleteExpiredFiles,
     shareFile: async (name, format) =>
       shareAsync(temporaryDirectory.getFileUri(name), SHARING_OPTIONS_BY_FORMAT[format]),
   };
@@ -40,13 +42,13 @@ function createTemporaryDirectory(): FileDirectory {
   return {
     ...directory,
     async writeFile(name, bytes) {
-      deleteExpiredFiles();
+      await deleteExpiredFiles();
       await directory.writeFile(name, bytes);
     },
   };
 }
 
-function deleteExpiredFiles(): void {
+async function deleteExpiredFiles(): Promise<void> {
   const cutoffTime = Date.now() - TEMPORARY_FILE_LIFETIME_MS;
   for (const file of listFiles(getTemporaryDirectory())) {
     if (file.lastModified !== null && file.lastModified < cutoffTime) file.delete();
@@ -54,12 +56,21 @@ function deleteExpiredFiles(): void {
 }
 
 async function pickFile(): Promise<ReadableFile | null> {
+  // Android's picker copies on the main thread, into a directory that Expo Go cannot read.
+  const copyToCacheDirectory = Platform.OS !== "android";
   // No type filter: storage providers disagree on the MIME type of a ZIP, and a filter would disable valid backups.
-  const result = await getDocumentAsync({ copyToCacheDirectory: true });
+  const result = await getDocumentAsync({ copyToCacheDirectory });
   if (result.canceled) return null;
-  const [asset] = result.assets;
+
+  const [{ uri }] = result.assets;
   const file = new File(getTemporaryDirectory(), PICKED_FILE_NAME);
-  deleteExpiredFiles();
-  await moveCachedFile(asset.uri, file);
-  return createReadableFile(asset.name, file);
+  await deleteExpiredFiles();
+  if (copyToCacheDirectory) {
+    await moveCachedFile(uri, file);
+  } else {
+    // `uri` is the user's own file, which must stay where it is.
+    getTemporaryDirectory().create({ intermediates: true, idempotent: true });
+    await new File(uri).copy(file, { overwrite: true });
+  }
+  return createReadableFile(file);
 }

@@ -2,7 +2,7 @@ import type { BottomTabBarProps } from "@react-navigation/bottom-tabs";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 
-import { TABS } from "@/app/navigation/tabs";
+import { TAB_ROLE, TABS } from "@/app/navigation/tabs";
 import AppText from "@/components/ui/AppText";
 import Icon from "@/components/ui/Icon";
 import Touchable from "@/components/ui/Touchable";
@@ -42,11 +42,11 @@ export default function TabBar({ state, navigation, insets }: BottomTabBarProps)
         return (
           <Touchable
             key={name}
-            role="tab"
+            role={TAB_ROLE}
             aria-label={label}
             aria-selected={isSelected}
             onPress={() => selectTab(index)}
-            style={[tw`flex-1 items-center justify-center gap-0.5`, { height: TAB_BAR_HEIGHT }]}
+            style={[tw`flex-1 items-center justify-center gap-0.5`, { minHeight: TAB_BAR_HEIGHT }]}
           >
             <View
               style={[

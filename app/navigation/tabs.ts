@@ -1,3 +1,5 @@
+import { Platform } from "react-native";
+
 import type { IconName } from "@/components/ui/Icon";
 import type { StackParamList, TabParamList } from "@/lib/routeTypes";
 
@@ -8,6 +10,9 @@ type Tab = {
   iconName: IconName;
   selectedIconName: IconName;
 };
+
+/** iOS has no accessibility trait for a tab, so VoiceOver would announce no role. */
+export const TAB_ROLE = Platform.OS === "ios" ? "button" : "tab";
 
 export const TABS: Tab[] = [
   {

@@ -9,7 +9,7 @@ import { useTheme } from "@/hooks/useTheme";
 
 type EditorHeaderProps = { title: string; saveButton?: ReactNode };
 
-/** At large text sizes the title gives way to the two actions. */
+/** At large text sizes the title is hidden, so that both actions fit. */
 export default function EditorHeader({ title, saveButton }: EditorHeaderProps): ReactNode {
   const { tw, isLargeText } = useTheme();
   const navigation = useStackNavigation();

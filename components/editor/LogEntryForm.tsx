@@ -13,56 +13,41 @@ import SpeciesField from "@/components/editor/SpeciesField";
 import TextField from "@/components/editor/TextField";
 import Button from "@/components/ui/Button";
 import Notice from "@/components/ui/Notice";
-import { useDraftAutosave } from "@/hooks/useDraftAutosave";
 import type { EditorSource } from "@/hooks/useDrafts";
-import { useEditorExit } from "@/hooks/useEditorExit";
-import { useDeleteEntry } from "@/hooks/useEntryDeletion";
+import { useEditorActions } from "@/hooks/useEditorActions";
 import { useLogForm } from "@/hooks/useLogForm";
-import { usePhotoRequest } from "@/hooks/usePhotoRequest";
-import { useSaveEntry } from "@/hooks/useSaveEntry";
-import { useStackNavigation } from "@/hooks/useStackNavigation";
 import { useIsPremium } from "@/hooks/useStores";
 import { useTheme } from "@/hooks/useTheme";
 import { MAX_NOTES_LENGTH } from "@/lib/logLimits";
 import { SAVE_ERROR_MESSAGE } from "@/lib/messages";
 import type { StackParamList } from "@/lib/routeTypes";
-import type { SaveResult } from "@/lib/saveLogEntry";
 
 /** The space kept under the caret while the keyboard is open, and under the last field. */
 const BOTTOM_CLEARANCE = 32;
+
+const RESUMED_EDIT_MESSAGE = "These are changes you hadn’t saved. Cancel to keep the saved find instead.";
 
 type LogEntryFormProps = { entryId: string; source: EditorSource; routeParams: StackParamList["LogEntryEditor"] };
 
 export default function LogEntryForm({ entryId, source, routeParams }: LogEntryFormProps): ReactNode {
   const { tw } = useTheme();
-  const navigation = useStackNavigation();
   const insets = useSafeAreaInsets();
   const isPremium = useIsPremium();
   const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
   const notesOffsetRef = useRef(0);
-  const { storedEntry } = source;
-
-  const { values, errors, hasChanges, updateValues, addPhoto, removePhoto, validateForm } = useLogForm(
-    source,
-    routeParams,
-  );
-  const { isExiting, exitEditor } = useEditorExit(entryId, hasChanges);
-  const syncDraft = useDraftAutosave(entryId, values, hasChanges && !isExiting);
-  const photoRequest = usePhotoRequest(syncDraft, addPhoto);
-  const saveMutation = useSaveEntry(entryId);
-  const deleteEntry = useDeleteEntry();
-
-  function handleSaveResult(result: SaveResult): void {
-    if (result === "limitReached") navigation.navigate("Paywall", { isLogFull: true });
-    else exitEditor(storedEntry ? "updated" : "added");
-  }
+  const form = useLogForm(source, routeParams);
+  const { photoRequest, saveStatus, isExiting, saveEntry, deleteEntry } = useEditorActions(entryId, source, form);
+  const { values, errors, updateValues, removePhoto } = form;
+  const { storedEntry, draftValues } = source;
 
   function submitForm(): void {
     Keyboard.dismiss();
-    const [firstInvalidField] = Object.keys(validateForm());
-    if (firstInvalidField)
-      scrollRef.current?.scrollTo({ y: firstInvalidField === "notes" ? notesOffsetRef.current : 0 });
-    else saveMutation.mutate(values, { onSuccess: handleSaveResult });
+    const invalidFields = Object.keys(form.validateForm());
+    if (invalidFields.length === 0) return saveEntry();
+
+    // Every other validated field is at the top of the form.
+    const isOnlyNotesInvalid = invalidFields.every((field) => field === "notes");
+    scrollRef.current?.scrollTo({ y: isOnlyNotesInvalid ? notesOffsetRef.current : 0 });
   }
 
   return (
@@ -78,18 +63,21 @@ export default function LogEntryForm({ entryId, source, routeParams }: LogEntryF
           />
         }
       />
-      {saveMutation.isError && (
+      {saveStatus === "error" && (
         <View style={tw`px-4 pb-2`}>
           <Notice message={SAVE_ERROR_MESSAGE} />
         </View>
       )}
       <KeyboardAwareScrollView
         ref={scrollRef}
+        // A change made during the write would be lost.
+        style={saveStatus === "pending" && tw`pointer-events-none`}
         bottomOffset={BOTTOM_CLEARANCE}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={[tw`gap-4 px-4 pt-2`, { paddingBottom: insets.bottom + BOTTOM_CLEARANCE }]}
       >
         {!storedEntry && !isPremium && !isExiting && <FullLogNotice />}
+        {storedEntry && draftValues && <Notice variant="info" message={RESUMED_EDIT_MESSAGE} />}
         <SpeciesField speciesId={values.speciesId} error={errors.speciesId} />
         <DateField foundOn={values.foundOn} error={errors.foundOn} onChange={(foundOn) => updateValues({ foundOn })} />
         <View style={tw`gap-2`}>
@@ -117,7 +105,7 @@ export default function LogEntryForm({ entryId, source, routeParams }: LogEntryF
             label="Delete find"
             iconName="trash-outline"
             variant="dangerOutline"
-            onPress={() => deleteEntry(storedEntry, { onSuccess: () => exitEditor("deleted") })}
+            onPress={() => deleteEntry(storedEntry)}
             style={tw`mt-4`}
           />
         )}

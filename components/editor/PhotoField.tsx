@@ -3,6 +3,7 @@ import { View } from "react-native";
 
 import FormField from "@/components/editor/FormField";
 import StoredPhoto from "@/components/log/StoredPhoto";
+import AppText from "@/components/ui/AppText";
 import Button from "@/components/ui/Button";
 import Icon from "@/components/ui/Icon";
 import Touchable from "@/components/ui/Touchable";
@@ -26,7 +27,7 @@ export default function PhotoField({ fileNames, photoRequest, onRemove }: PhotoF
   return (
     <FormField label="Photos" counterText={`${fileNames.length} of ${MAX_PHOTO_COUNT}`} error={errorMessage}>
       {fileNames.length > 0 && (
-        <View style={tw`-mx-1 mb-1 flex-row`}>
+        <View style={tw`-mx-1 flex-row`}>
           {fileNames.map((fileName, index) => (
             <View key={fileName} style={tw`w-1/3 px-1`}>
               <Touchable
@@ -39,11 +40,12 @@ export default function PhotoField({ fileNames, photoRequest, onRemove }: PhotoF
               <Touchable
                 aria-label={`Remove photo ${index + 1}`}
                 onPress={() => onRemove(fileName)}
-                style={tw`absolute right-1 top-0 items-end p-1.5`}
+                style={tw`flex-row items-center justify-center gap-1`}
               >
-                <View style={tw`size-7 items-center justify-center rounded-full border border-surface bg-foreground`}>
-                  <Icon name="close" color="surface" size={18} />
-                </View>
+                <Icon name="close" color="error" size={16} />
+                <AppText variant="compact" color="error">
+                  Remove
+                </AppText>
               </Touchable>
             </View>
           ))}

@@ -19,7 +19,7 @@ function PositionCard({ position, onRemove }: PositionCardProps): ReactNode {
   const { tw, isLargeText } = useTheme();
   const gridReference = formatGridReference(position);
   const coordinatesText = formatCoordinates(position);
-  const description = joinNonEmpty([gridReference && coordinatesText, formatAccuracy(position.accuracyMeters)], " · ");
+  const description = joinNonEmpty([gridReference && coordinatesText, formatAccuracy(position)], " · ");
 
   return (
     <View style={tw`flex-row items-center gap-2.5 rounded-2xl border border-divider bg-surface py-2 pl-4`}>

@@ -7,7 +7,6 @@ import SpeciesRow from "@/components/guide/SpeciesRow";
 import Button from "@/components/ui/Button";
 import Card from "@/components/ui/Card";
 import GroupHeading from "@/components/ui/GroupHeading";
-import StatusIcon from "@/components/ui/StatusIcon";
 import StatusMessage from "@/components/ui/StatusMessage";
 import WarningCard from "@/components/ui/WarningCard";
 import { useTheme } from "@/hooks/useTheme";
@@ -34,9 +33,8 @@ export default function SpeciesSearchResults({
   if (poisonousPlants.length === 0 && matchingSpecies.length === 0) {
     return (
       <StatusMessage
-        graphic={<StatusIcon name="search" />}
         title="No species match"
-        message="Check the spelling or try another name. A plant that isn’t listed here may be poisonous."
+        message="A plant that isn’t listed here may be poisonous. Check the spelling or try another name."
       >
         <Button label="Clear filters" onPress={onClearFilters} />
       </StatusMessage>

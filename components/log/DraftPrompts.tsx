@@ -18,7 +18,7 @@ import { joinNonEmpty } from "@/lib/textFormatting";
 type DraftPromptProps = { draft: LogDraft };
 
 function DraftPrompt({ draft: { entryId, values } }: DraftPromptProps): ReactNode {
-  const { tw, isLargeText } = useTheme();
+  const { tw } = useTheme();
   const navigation = useStackNavigation();
   const { dialogService } = useServices();
   const deleteDraft = useDeleteDraft();
@@ -37,7 +37,7 @@ function DraftPrompt({ draft: { entryId, values } }: DraftPromptProps): ReactNod
         <IconTile name="create" color="secondary" />
         <RowText title="You have an unfinished find" description={description} />
       </View>
-      <View style={[tw`gap-2`, !isLargeText && tw`flex-row`]}>
+      <View style={tw`flex-row flex-wrap gap-2`}>
         <Button label="Discard" variant="tonal" onPress={discardDraft} style={tw`grow`} />
         <Button
           label="Carry on"

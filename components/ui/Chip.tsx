@@ -23,7 +23,7 @@ export default function Chip({ label, onPress, isChecked }: ChipProps): ReactNod
       aria-label={label}
       aria-checked={isChecked}
       onPress={onPress}
-      style={tw`justify-center`}
+      style={tw`justify-center py-1`}
     >
       <View style={tw`flex-row items-center gap-1 rounded-full border px-3.5 py-2 ${colorClasses}`}>
         {isChecked && <Icon name="checkmark" color="surface" size={16} />}

@@ -14,7 +14,7 @@ async function pickBrowserFile(acceptedTypes: string): Promise<ReadableFile | nu
   });
 
   const file = input.files?.[0];
-  return file ? createMemoryFile(file.name, new Uint8Array(await file.arrayBuffer())) : null;
+  return file ? createMemoryFile(new Uint8Array(await file.arrayBuffer())) : null;
 }
 
 /** Keeps files in memory until the page reloads. Sharing a file downloads it. */
@@ -25,6 +25,7 @@ export function createBrowserFileService(): FileService {
     photoDirectory: createMemoryFileDirectory(),
     temporaryDirectory,
     pickFile: () => pickBrowserFile("*/*"),
+    deleteExpiredFiles: async () => undefined,
     async shareFile(name) {
       const blob = new Blob([new Uint8Array(await temporaryDirectory.readFile(name))]);
       Object.assign(document.createElement("a"), { href: URL.createObjectURL(blob), download: name }).click();

@@ -17,7 +17,7 @@ async function openSeededDatabase(sampleCount: number): Promise<SqlDatabase> {
   return database;
 }
 
-export function createPreviewLogRepository({ log, finds }: PreviewOptions): LogRepository {
+export function createPreviewLogRepository({ log, entries }: PreviewOptions): LogRepository {
   function rejectRequest(): Promise<never> {
     return Promise.reject(new Error(`Simulated database failure for log=${log}`));
   }
@@ -25,8 +25,6 @@ export function createPreviewLogRepository({ log, finds }: PreviewOptions): LogR
   if (log === "loading") return createLogRepository(() => new Promise(() => {}));
   if (log === "unreadable") return createLogRepository(rejectRequest);
 
-  const repository = createLogRepository(() => openSeededDatabase(finds));
-  return log === "unwritable"
-    ? { ...repository, saveEntry: rejectRequest, mergeEntries: rejectRequest, deleteEntry: rejectRequest }
-    : repository;
+  const repository = createLogRepository(() => openSeededDatabase(entries));
+  return log === "full" ? { ...repository, saveEntry: rejectRequest, mergeEntries: rejectRequest } : repository;
 }

@@ -7,9 +7,10 @@ const NumericTextSchema = v.pipe(v.string(), v.toNumber());
 const PreviewOptionsSchema = v.object({
   /** "unavailable" is the release build's billing service. */
   billing: v.optional(v.picklist([...FAKE_BILLING_MODES, "unavailable"]), "succeed"),
-  /** The number of sample finds to add to an empty log. */
-  finds: v.optional(NumericTextSchema, "0"),
-  log: v.optional(v.picklist(["working", "loading", "unreadable", "unwritable"]), "working"),
+  /** The number of sample entries to add to an empty log. */
+  entries: v.optional(NumericTextSchema, "0"),
+  /** "full" fails every write except a deletion, as a full disk would. */
+  log: v.optional(v.picklist(["working", "loading", "unreadable", "full"]), "working"),
   location: v.optional(v.picklist(["browser", "precise", "approximate", "denied", "pending"]), "browser"),
   photos: v.optional(v.picklist(["working", "denied", "missing"]), "working"),
   /** "invalid" causes a render error. */

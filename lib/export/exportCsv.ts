@@ -4,6 +4,7 @@ import { listAllEntries } from "@/lib/export/listAllEntries";
 import { type ExportOptions, type ExportResult, getSpeciesNames, writeExportFile } from "@/lib/export/textExport";
 import { formatGridReference } from "@/lib/gridReference";
 import type { LogEntry } from "@/lib/logTypes";
+import { getEntryPosition } from "@/lib/position";
 
 type CsvColumn = { heading: string; getValue(entry: LogEntry): string | number | null };
 
@@ -44,6 +45,7 @@ function createColumns(catalogue: Species[], includeLocations: boolean): CsvColu
   ];
 }
 
-function getGridReference({ latitude, longitude }: LogEntry): string | null {
-  return latitude === null || longitude === null ? null : formatGridReference({ latitude, longitude });
+function getGridReference(entry: LogEntry): string | null {
+  const position = getEntryPosition(entry);
+  return position && formatGridReference(position);
 }

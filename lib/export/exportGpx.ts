@@ -3,10 +3,9 @@ import type { Species } from "@/lib/catalogueTypes";
 import { listAllEntries } from "@/lib/export/listAllEntries";
 import { type ExportOptions, type ExportResult, getSpeciesNames, writeExportFile } from "@/lib/export/textExport";
 import type { Coordinates, LogEntry } from "@/lib/logTypes";
+import { COORDINATE_DECIMAL_PLACES, getEntryPosition } from "@/lib/position";
 
 type EntryWithCoordinates = LogEntry & Coordinates;
-
-const COORDINATE_DECIMAL_PLACES = 5;
 
 /** XML 1.0 forbids these even as character references. */
 const XML_ILLEGAL_CHARACTERS = /[\u0000-\u0008\u000b\u000c\u000e-\u001f\ufffe\uffff]/g;
@@ -28,7 +27,7 @@ export async function exportGpx(options: ExportOptions): Promise<ExportResult> {
 }
 
 function hasCoordinates(entry: LogEntry): entry is EntryWithCoordinates {
-  return entry.latitude !== null && entry.longitude !== null;
+  return getEntryPosition(entry) !== null;
 }
 
 /** The GPX schema fixes the order of the elements, excludes longitude 180 and requires a time of day. */

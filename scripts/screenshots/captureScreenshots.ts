@@ -1,10 +1,10 @@
 import { test, type Page } from "@playwright/test";
 
-import { openPreview, openTab, pressButton } from "@/dev/browser/previewPage";
-import { GUIDE_CASES } from "@/dev/screenshots/guideCases";
-import { LOG_CASES } from "@/dev/screenshots/logCases";
-import type { ScreenshotCase } from "@/dev/screenshots/screenshotCase";
-import { PAYWALL_CASES, SETTINGS_CASES } from "@/dev/screenshots/settingsCases";
+import { openPreview, openTab, pressButton } from "@/scripts/preview/previewPage";
+import { GUIDE_CASES } from "@/scripts/screenshots/guideCases";
+import { LOG_CASES } from "@/scripts/screenshots/logCases";
+import type { ScreenshotCase } from "@/scripts/screenshots/screenshotCase";
+import { PAYWALL_CASES, SETTINGS_CASES } from "@/scripts/screenshots/settingsCases";
 import { TEXT_VARIANTS } from "@/lib/designTokens";
 
 /** Covers the fake store's response, the database worker's start, image decoding and transitions. */
@@ -23,11 +23,11 @@ const PROFILES = [
 
 type Profile = (typeof PROFILES)[number];
 
-/** Enlarges text as a phone would, identifying each variant by its unique font size. */
+/** Enlarges text as a phone would, identifying each variant by its unique font size. Icons do not scale. */
 function createFontScaleCss(fontScale: number): string {
   const rules = Object.values(TEXT_VARIANTS).map(({ fontSize, lineHeight, maxFontScale }) => {
     const scale = Math.min(fontScale, maxFontScale);
-    return `[style*="font-size: ${fontSize}px"] {
+    return `:is([style*="line-height"], input, textarea)[style*="font-size: ${fontSize}px"] {
       font-size: ${fontSize * scale}px !important;
       line-height: ${lineHeight * scale}px !important;
     }`;
@@ -36,7 +36,7 @@ function createFontScaleCss(fontScale: number): string {
 }
 
 async function captureScreenshot(page: Page, profile: Profile, screenshotCase: ScreenshotCase): Promise<void> {
-  const { name, query, storedState, tab, steps = [] } = screenshotCase;
+  const { name, query, storedState, tab, steps = [], isLoadingState } = screenshotCase;
   const session = await page.context().newCDPSession(page);
   await session.send("Emulation.setSafeAreaInsetsOverride", { insets: profile.insets });
   if (profile.fontScale > 1)
@@ -52,7 +52,7 @@ async function captureScreenshot(page: Page, profile: Profile, screenshotCase: S
     await (typeof step === "function" ? step(page) : pressButton(page, step));
   }
 
-  if (!name.endsWith("-loading")) await page.getByLabel(/^Loading/).waitFor({ state: "hidden" });
+  if (!isLoadingState) await page.getByLabel(/^Loading/).waitFor({ state: "hidden" });
   await page.waitForTimeout(RENDER_DELAY_MS);
   await page.screenshot({ path: `output/screenshots/${profile.name}/${name}.png` });
 }

@@ -1,7 +1,7 @@
 import { isHiddenFromAccessibility, screen } from "@testing-library/react-native";
 import { AccessibilityInfo, StyleSheet } from "react-native";
 
-import { launchApp } from "@/tests/support/appLifecycle";
+import { launchApp, setFontScale } from "@/tests/support/appLifecycle";
 import { pressBillingButton } from "@/tests/support/billingActions";
 import { buildLogEntry } from "@/tests/support/buildLogEntry";
 import { getBackgroundColor, getContrastRatio } from "@/tests/support/colorContrast";
@@ -85,6 +85,17 @@ describe.each(INTERACTIVE_SCREENS)("$name", (screenCase) => {
     await openScreen(screenCase);
 
     expectAll(listControls(), ({ role, name, hasState }) => role && name && hasState);
+  });
+
+  test("every control is still offered at 200% text", async () => {
+    await openScreen(screenCase);
+    const expectedNames = new Set(listControls().map((control) => control.name));
+    screen.unmount();
+    setFontScale(2);
+
+    await openScreen(screenCase);
+
+    expect(new Set(listControls().map((control) => control.name))).toEqual(expectedNames);
   });
 
   test("every control is at least 48 pt", async () => {

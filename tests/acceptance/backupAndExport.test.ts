@@ -2,12 +2,14 @@ import { screen } from "@testing-library/react-native";
 import { strFromU8 } from "fflate";
 
 import { launchApp, relaunchApp } from "@/tests/support/appLifecycle";
-import { openBackupScreen, pressFileButton, readSharedFile } from "@/tests/support/backupActions";
+import { chooseBackupFile, openBackupScreen, pressFileButton, readSharedFile } from "@/tests/support/backupActions";
+import { buildPhotoFileName } from "@/tests/support/backupSteps";
 import { buildLogEntry } from "@/tests/support/buildLogEntry";
 import { failOnCall } from "@/tests/support/failOnCall";
 import { goBack, openTab, pressControl } from "@/tests/support/userActions";
 
 const LOCATED_ENTRY = buildLogEntry({ locationLabel: "Canal path", latitude: 51.39284, longitude: -2.33452 });
+const PHOTO_ENTRY = buildLogEntry({ photoFileNames: [buildPhotoFileName(1)] });
 
 async function launchBackupScreen(entries = [LOCATED_ENTRY]) {
   const services = await launchApp({ entries });
@@ -99,4 +101,40 @@ test("a GPX file without waypoints is explained instead of shared", async () => 
 
   expect(screen.getByText(/^None of your finds has a position/)).toBeVisible();
   expect(fileService.shareFile).not.toHaveBeenCalled();
+});
+
+test("a backup in progress shows a progress bar", async () => {
+  const { fileService } = await launchBackupScreen([PHOTO_ENTRY]);
+  jest.spyOn(fileService.photoDirectory, "readFile").mockReturnValue(new Promise(() => {}));
+
+  await pressFileButton("Create backup");
+
+  expect(screen.getByRole("progressbar", { name: "Backup progress" })).toBeVisible();
+});
+
+test("a backup reports the photos that it could not read", async () => {
+  await launchBackupScreen([PHOTO_ENTRY]);
+
+  await pressFileButton("Create backup");
+
+  expect(screen.getByText("1 photo couldn’t be read from this phone.")).toBeVisible();
+});
+
+test("a restore preview reports the photos that the backup lacks", async () => {
+  const services = await launchBackupScreen([PHOTO_ENTRY]);
+  await pressFileButton("Create backup");
+  await goBack();
+
+  await chooseBackupFile(services, await readSharedFile(services));
+
+  expect(screen.getByText(/^The file is missing 1 photo/)).toBeVisible();
+});
+
+test("launch deletes expired temporary files", async () => {
+  const services = await launchApp();
+  const deleteExpiredFiles = jest.spyOn(services.fileService, "deleteExpiredFiles");
+
+  await relaunchApp(services);
+
+  expect(deleteExpiredFiles).toHaveBeenCalledTimes(1);
 });

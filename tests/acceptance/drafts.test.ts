@@ -1,6 +1,7 @@
 import { screen } from "@testing-library/react-native";
 
 import { relaunchApp } from "@/tests/support/appLifecycle";
+import { failOnCall } from "@/tests/support/failOnCall";
 import {
   buildLogEntries,
   chooseSpecies,
@@ -77,18 +78,6 @@ test("a form that the user discarded leaves no draft", async () => {
   expect(countDraftPrompts()).toBe(0);
 });
 
-test("a draft of an edit updates its entry instead of adding one", async () => {
-  const services = await launchLog({ entries: buildLogEntries(1) });
-  await openFirstEntry();
-  await fillField("Notes", "Edited");
-  await relaunchApp(services);
-  await pressButton("Carry on");
-
-  await pressButton("Save");
-
-  expect(await listStoredEntries(services)).toMatchObject([{ notes: "Edited" }]);
-});
-
 test("a photo taken while the app was killed joins its draft", async () => {
   const services = await launchEditor();
   services.photoService.addPhoto.mockReturnValue(new Promise(() => {}));
@@ -109,4 +98,52 @@ test("an entry saves even if its draft cannot be written", async () => {
   await pressButton("Save");
 
   expect(listLogRows()).toEqual(["Wild garlic, 15 May 2026, First leaves"]);
+});
+
+describe("a draft of an edit", () => {
+  let services;
+
+  beforeEach(async () => {
+    services = await launchLog({ entries: buildLogEntries(1) });
+    await openFirstEntry();
+    await fillField("Notes", "Edited");
+    await relaunchApp(services);
+  });
+
+  test("updates its entry instead of adding one", async () => {
+    await pressButton("Carry on");
+
+    await pressButton("Save");
+
+    expect(await listStoredEntries(services)).toMatchObject([{ notes: "Edited" }]);
+  });
+
+  test("is marked as unsaved when its entry is opened", async () => {
+    await openTab("Log");
+
+    await openFirstEntry();
+
+    expect(screen.getByText(/^These are changes you hadn’t saved/)).toBeVisible();
+  });
+
+  test("survives a failed read while its entry opens", async () => {
+    failOnCall(services.keyValueStorage, "getAllKeys");
+    await pressButton("Carry on");
+
+    await relaunchApp(services);
+
+    expect(countDraftPrompts()).toBe(1);
+  });
+});
+
+test("a draft whose photo could not be recovered stops waiting for one", async () => {
+  const services = await launchEditor();
+  services.photoService.addPhoto.mockReturnValue(new Promise(() => {}));
+  services.photoService.recoverPendingPhoto.mockRejectedValue(new Error("ENOSPC"));
+  await pressButton("Take photo");
+  await relaunchApp(services);
+
+  await relaunchApp(services);
+
+  expect(services.photoService.recoverPendingPhoto).toHaveBeenCalledTimes(1);
 });

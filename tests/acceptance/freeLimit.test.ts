@@ -57,3 +57,11 @@ test("a lapsed user with 14 entries can still edit one", async () => {
 
   expect(listLogRows()[0]).toBe("Dandelion, 10 May 2026, Edited");
 });
+
+test("a lapsed user with 14 entries cannot add one", async () => {
+  const services = await launchEditor({ entries: buildLogEntries(14) });
+
+  await pressButton("Save");
+
+  expect(await listStoredEntries(services)).toHaveLength(14);
+});

@@ -1,5 +1,6 @@
-import { screen } from "@testing-library/react-native";
+import { screen, within } from "@testing-library/react-native";
 
+import { STANDARD_PALETTE } from "@/lib/designTokens";
 import { advanceTime, launchApp, resumeApp } from "@/tests/support/appLifecycle";
 import { listLabels, listSpeciesNames } from "@/tests/support/screenQueries";
 import { getButton, pressButton } from "@/tests/support/userActions";
@@ -108,7 +109,7 @@ describe("after stepping to the next month", () => {
   });
 
   test("one tap returns to the current month", async () => {
-    await pressButton("Back to this month, May");
+    await pressButton("Back to May");
 
     expect(getHeading("May")).toBeVisible();
   });
@@ -118,4 +119,16 @@ describe("after stepping to the next month", () => {
 
     expect(getHeading("May")).toBeVisible();
   });
+});
+
+test.each([
+  ["Wild garlic", "deadly"],
+  ["Chickweed", "harmful"],
+  ["Mallow", "inedible"],
+])("the risk dot of %s has the %s colour", async (commonName, expectedSeverity) => {
+  await launchApp({ isPremium: true });
+
+  const riskDot = within(getButton(new RegExp(`^${commonName},`))).getByTestId("risk-dot");
+
+  expect(riskDot).toHaveStyle({ backgroundColor: STANDARD_PALETTE[expectedSeverity] });
 });

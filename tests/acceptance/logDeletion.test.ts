@@ -1,5 +1,6 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 
+import { LOG_ROW_LABEL } from "@/scripts/preview/logRowLabel";
 import { advanceTime, flushUpdates, relaunchApp } from "@/tests/support/appLifecycle";
 import { buildLogEntry } from "@/tests/support/buildLogEntry";
 import { failOnCall } from "@/tests/support/failOnCall";
@@ -10,8 +11,8 @@ import {
   listStoredEntries,
   openFirstEntry,
 } from "@/tests/support/logActions";
-import { listLogRows, LOG_ROW_LABEL } from "@/tests/support/screenQueries";
-import { pressButton } from "@/tests/support/userActions";
+import { listLogRows } from "@/tests/support/screenQueries";
+import { fillField, pressButton, pressDialogButton } from "@/tests/support/userActions";
 
 test("Undo within 5 seconds restores the identical entry", async () => {
   const entries = [
@@ -80,16 +81,38 @@ test("Undo restores an entry past the free limit", async () => {
   expect(screen.getByText("14 of 10 entries")).toBeVisible();
 });
 
-test("a failed Undo stays available", async () => {
-  const { logRepository } = await launchLog({ entries: buildLogEntries(2) });
-  await deleteFirstEntry();
-  failOnCall(logRepository, "mergeEntries");
-  await pressButton("Undo");
-  await advanceTime(30_000);
+describe("a failed Undo", () => {
+  let logRepository;
 
-  await pressButton("Undo");
+  beforeEach(async () => {
+    ({ logRepository } = await launchLog({ entries: buildLogEntries(2) }));
+    await deleteFirstEntry();
+    failOnCall(logRepository, "mergeEntries");
+    await pressButton("Undo");
+  });
 
-  expect(listLogRows()).toHaveLength(2);
+  test("can be retried long afterwards", async () => {
+    await advanceTime(30_000);
+
+    await pressButton("Undo");
+
+    expect(listLogRows()).toHaveLength(2);
+  });
+
+  test("does not expire with a later toast", async () => {
+    failOnCall(logRepository, "deleteEntry");
+    await deleteFirstEntry();
+
+    await advanceTime(30_000);
+
+    expect(screen.getByText("Undo")).toBeOnTheScreen();
+  });
+
+  test("can be dismissed", async () => {
+    await pressButton("Dismiss");
+
+    expect(screen.queryByText("Undo")).toBeNull();
+  });
 });
 
 test("a failed deletion keeps the entry and says so", async () => {
@@ -127,4 +150,15 @@ test("a deletion gives a haptic", async () => {
   await deleteFirstEntry();
 
   expect(hapticService.playImpact).toHaveBeenCalledTimes(1);
+});
+
+test("the editor asks before deleting an entry with unsaved changes", async () => {
+  const services = await launchLog({ entries: buildLogEntries(1) });
+  await openFirstEntry();
+  await fillField("Notes", "Unsaved");
+
+  await pressButton("Delete find");
+  await pressDialogButton("Keep");
+
+  expect(await listStoredEntries(services)).toHaveLength(1);
 });

@@ -2,7 +2,7 @@ import { fireEvent, screen } from "@testing-library/react-native";
 
 import { advanceTime, flushUpdates, renderApp } from "@/tests/support/appLifecycle";
 import { buildLogEntry } from "@/tests/support/buildLogEntry";
-import { buildLogEntries, chooseSpecies, launchLog, openNewEntry } from "@/tests/support/logActions";
+import { buildLogEntries, chooseSpecies, launchEditor, launchLog, openNewEntry } from "@/tests/support/logActions";
 import { listHeadings, listLogRows } from "@/tests/support/screenQueries";
 import { createTestServices } from "@/tests/support/testServices";
 import { fillField, openSpecies, openTab, pressButton } from "@/tests/support/userActions";
@@ -134,4 +134,21 @@ describe("when the database cannot be read", () => {
 
     expect(screen.getByText("Look-alikes")).toBeVisible();
   });
+});
+
+test("a failed refresh never falls back to the outdated empty state", async () => {
+  const { logRepository } = await launchEditor();
+  jest.spyOn(logRepository, "listEntries").mockRejectedValue(new Error("SQLITE_IOERR"));
+  await pressButton("Save");
+
+  fireEvent(screen.getByTestId("log-list"), "endReached");
+  await flushUpdates();
+
+  expect(listHeadings()).toEqual(["Log", "Couldn’t open your log"]);
+});
+
+test("a row marks a position worse than 100 m as approximate", async () => {
+  await launchLog({ entries: [buildLogEntry({ latitude: 51.39284, longitude: -2.33452, accuracyMeters: 3000 })] });
+
+  expect(screen.getByText("ST 7682 6603 (approximate)")).toBeVisible();
 });

@@ -12,7 +12,7 @@ import {
 } from "@/tests/support/logActions";
 import { listLabels, listLogRows } from "@/tests/support/screenQueries";
 import { PHOTO_BYTES, createTestServices } from "@/tests/support/testServices";
-import { getButton, pressButton } from "@/tests/support/userActions";
+import { getButton, pressButton, pressDialogButton } from "@/tests/support/userActions";
 
 const PHOTO_NAME = buildPhotoFileName(1);
 const UNREFERENCED_PHOTO_NAME = buildPhotoFileName(2);
@@ -110,4 +110,26 @@ test.each([
   await renderApp(services);
 
   expect(await services.fileService.photoDirectory.listFileNames()).toHaveLength(2);
+});
+
+test("leaving while a photo is being added asks first", async () => {
+  const { photoService } = await launchLog(STORED_PHOTO_OPTIONS);
+  photoService.addPhoto.mockReturnValue(new Promise(() => {}));
+  await openFirstEntry();
+  await pressButton("Take photo");
+
+  await pressButton("Cancel");
+  await pressDialogButton("Keep");
+
+  expect(screen.getByText("Edit find")).toBeVisible();
+});
+
+test("the full-screen view says that a file is missing", async () => {
+  await launchLog({ entries: STORED_PHOTO_OPTIONS.entries });
+  await openFirstEntry();
+  await pressButton("View photo 1");
+
+  fireEvent(screen.getByLabelText("Your photo of this find"), "error", { nativeEvent: { error: "ENOENT" } });
+
+  expect(screen.getByText("This photo is missing")).toBeVisible();
 });

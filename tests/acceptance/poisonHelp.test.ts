@@ -55,7 +55,14 @@ describe("Poison help", () => {
   test.each(POISONOUS_PLANTS)("opens a complete page for $name", async (plant) => {
     await pressPlantRow(plant.name);
 
-    for (const text of [...plant.identification, plant.habitatDescription, plant.toxicParts, ...plant.symptoms]) {
+    for (const text of [
+      ...plant.identification,
+      plant.habitatDescription,
+      plant.toxicParts,
+      plant.contactHazard,
+      plant.onset,
+      ...plant.symptoms,
+    ]) {
       expect(screen.getByText(text)).toBeVisible();
     }
   });

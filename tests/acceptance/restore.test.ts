@@ -1,11 +1,11 @@
 import { screen } from "@testing-library/react-native";
 import { strToU8 } from "fflate";
 
-import { launchApp } from "@/tests/support/appLifecycle";
+import { advanceTime, launchApp } from "@/tests/support/appLifecycle";
 import { chooseBackupFile, openBackupScreen, pressFileButton, readSharedFile } from "@/tests/support/backupActions";
 import { failOnCall } from "@/tests/support/failOnCall";
 import { buildLogEntries, launchLog, listStoredEntries } from "@/tests/support/logActions";
-import { getButton, pressButton } from "@/tests/support/userActions";
+import { getButton, goBack, pressButton } from "@/tests/support/userActions";
 
 let backupBytes;
 let services;
@@ -28,13 +28,34 @@ test("choosing a backup shows what it holds and writes nothing", async () => {
   expect(await listStoredEntries(services)).toEqual([]);
 });
 
-test("Restore brings back every entry past the free limit, without Premium", async () => {
+test("Restore brings back every entry, past the free limit", async () => {
   await chooseBackupFile(services, backupBytes);
 
   await pressFileButton("Restore");
   await pressButton("Open your log");
 
   expect(screen.getByText("12 of 10 entries")).toBeVisible();
+});
+
+test("a subscriber's backup does not carry Premium", async () => {
+  await chooseBackupFile(services, backupBytes);
+
+  await pressFileButton("Restore");
+  await goBack();
+
+  expect(screen.getByText("Free plan")).toBeVisible();
+});
+
+test("a restore that fails after the user has left the screen shows a toast", async () => {
+  await chooseBackupFile(services, backupBytes);
+  services.logRepository.mergeEntries = () =>
+    new Promise((_resolve, reject) => setTimeout(reject, 1000, new Error("ENOSPC")));
+  await pressButton("Restore");
+  await goBack();
+
+  await advanceTime(1000);
+
+  expect(screen.getByText(/^Couldn’t restore the backup/)).toBeOnTheScreen();
 });
 
 test("Cancel returns to choosing a file", async () => {

@@ -79,3 +79,19 @@ describe("on a phone with Liquid Glass", () => {
     expect(screen.UNSAFE_queryAllByType("GlassView")).toHaveLength(expectedCount);
   });
 });
+
+test("Privacy says that an iPhone's backup may include the log", async () => {
+  await launchSettings();
+
+  await pressButton("Privacy");
+
+  expect(screen.getByText(/iPhone’s own backup.*may include your log/)).toBeVisible();
+});
+
+test("Settings opens the law page", async () => {
+  await launchSettings();
+
+  await pressButton("Law and good practice");
+
+  expect(screen.getByText("Scotland")).toBeVisible();
+});

@@ -25,6 +25,24 @@ describe("wild garlic in May", () => {
     expect(listHeadings().filter((heading) => expectedHeadings.includes(heading))).toEqual(expectedHeadings);
   });
 
+  test("the banner, the header and the season bar come before the look-alikes", () => {
+    expect(listLabels(/^Has deadly|^View full screen|^Harvest season|with Meadow saffron/)).toEqual([
+      expect.stringMatching(/^Has deadly/),
+      "View full screen",
+      expect.stringMatching(/^Harvest season/),
+      "Compare side by side with Meadow saffron",
+    ]);
+  });
+
+  test("a look-alike's full-screen illustration keeps its name and badge", async () => {
+    await pressButton("Compare side by side with Foxglove");
+
+    await pressButton("View Foxglove full screen");
+
+    expect(screen.getByText("Digitalis purpurea")).toBeVisible();
+    expect(screen.getByText("Deadly")).toBeVisible();
+  });
+
   test("every caution and unreliable test is shown in full", () => {
     for (const warning of [...WILD_GARLIC.cautions, ...WILD_GARLIC.unreliableTests]) {
       expect(screen.getByText(warning)).not.toHaveProp("numberOfLines");

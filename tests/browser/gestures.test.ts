@@ -1,15 +1,14 @@
 import { expect, test } from "@playwright/test";
 
 import { ILLUSTRATION_CAPTIONS } from "@/catalogue/illustrationCaptions";
-import { openPreview, openTab, pressButton } from "@/dev/browser/previewPage";
-import { pinchOpen, swipeLeft } from "@/dev/browser/touchGestures";
-
-const LOG_ROW = /, \d+ \w{3} \d{4}/;
+import { LOG_ROW_LABEL } from "@/scripts/preview/logRowLabel";
+import { openPreview, openTab, pressButton } from "@/scripts/preview/previewPage";
+import { pinchOpen, swipeLeft } from "@/scripts/preview/touchGestures";
 
 async function openLogWithTwoEntries(page) {
-  await openPreview(page, { query: { finds: "2" } });
+  await openPreview(page, { query: { entries: "2" } });
   await openTab(page, "Log");
-  const rows = page.getByRole("button", { name: LOG_ROW });
+  const rows = page.getByRole("button", { name: LOG_ROW_LABEL });
   await expect(rows).toHaveCount(2);
   return rows;
 }

@@ -1,6 +1,6 @@
 import { expect, test } from "@playwright/test";
 
-import { fillField, openPreview, openTab, pressButton } from "@/dev/browser/previewPage";
+import { fillField, openPreview, openTab, pressButton } from "@/scripts/preview/previewPage";
 
 test("a saved entry is listed after a reload", async ({ page }) => {
   await openPreview(page);

@@ -1,5 +1,5 @@
 import { act, render, screen } from "@testing-library/react-native";
-import { AppState } from "react-native";
+import { AppState, Dimensions } from "react-native";
 
 import App from "@/app/App";
 import { createTestServices } from "@/tests/support/testServices";
@@ -15,6 +15,11 @@ export async function flushUpdates() {
 export async function advanceTime(durationMs) {
   await act(() => jest.advanceTimersByTimeAsync(durationMs));
   await flushUpdates();
+}
+
+export function setFontScale(fontScale) {
+  const metrics = { width: 390, height: 844, scale: 3, fontScale };
+  Dimensions.set({ window: metrics, screen: metrics });
 }
 
 export async function renderApp(services) {

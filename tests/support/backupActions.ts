@@ -21,7 +21,7 @@ export function readSharedFile({ fileService }) {
 }
 
 export async function chooseBackupFile({ fileService }, bytes) {
-  fileService.pickFile.mockResolvedValue(createMemoryFile("backup.zip", bytes));
+  fileService.pickFile.mockResolvedValue(createMemoryFile(bytes));
   await openTab("Settings");
   await pressButton("Restore from a backup");
   await pressFileButton("Choose backup file");

@@ -16,7 +16,7 @@ export async function createBackupBytes(storage) {
 }
 
 export function inspectBackupBytes(storage, bytes) {
-  return inspectBackup({ ...storage, file: createMemoryFile("backup.zip", bytes) });
+  return inspectBackup({ ...storage, file: createMemoryFile(bytes) });
 }
 
 export async function restoreBackupBytes(storage, bytes) {

@@ -2,9 +2,9 @@ import DateTimePicker from "@react-native-community/datetimepicker";
 import { act, fireEvent, screen } from "@testing-library/react-native";
 import { Platform } from "react-native";
 
+import { LOG_ROW_LABEL } from "@/scripts/preview/logRowLabel";
 import { flushUpdates, launchApp } from "@/tests/support/appLifecycle";
 import { buildLogEntry } from "@/tests/support/buildLogEntry";
-import { LOG_ROW_LABEL } from "@/tests/support/screenQueries";
 import { openTab, pressButton, pressPlantRow } from "@/tests/support/userActions";
 
 const androidDatePicker = jest.requireMock("@react-native-community/datetimepicker/src/specs/NativeModuleDatePicker");

@@ -18,6 +18,7 @@ export async function createMemoryStorage(
     photoDirectory: createMemoryFileDirectory(),
     temporaryDirectory: createMemoryFileDirectory(),
     pickFile: async () => null,
+    deleteExpiredFiles: async () => undefined,
     shareFile: async () => undefined,
   };
   await logRepository.mergeEntries(entries);

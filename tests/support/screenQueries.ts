@@ -1,4 +1,5 @@
 import { screen } from "@testing-library/react-native";
+import { LOG_ROW_LABEL } from "@/scripts/preview/logRowLabel";
 
 /** Returns the accessibility labels that match `pattern`, in screen order. */
 export function listLabels(pattern) {
@@ -12,12 +13,14 @@ export function listSpeciesNames() {
   return listLabels(/, \w+ look-alike|, locked$/).map((label) => label.split(",")[0]);
 }
 
-export const LOG_ROW_LABEL = /^[^:]+?, \d+ \w{3} \d{4}/;
-
 export function listLogRows() {
   return listLabels(LOG_ROW_LABEL);
 }
 
+/** Omits the navigation header's title, which is native on iOS and a level 1 heading on Android. */
 export function listHeadings() {
-  return screen.getAllByRole("heading").map((heading) => heading.props.children);
+  return screen
+    .getAllByRole("heading")
+    .filter((heading) => !heading.props["aria-level"])
+    .map((heading) => heading.props.children);
 }

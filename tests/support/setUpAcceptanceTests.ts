@@ -1,3 +1,4 @@
+import { setFontScale } from "@/tests/support/appLifecycle";
 import { createMemoryDatabase } from "@/tests/support/memoryDatabase";
 
 // sql.js loads its WebAssembly on first use, which needs real timers.
@@ -5,6 +6,7 @@ beforeAll(() => createMemoryDatabase());
 
 beforeEach(() => {
   jest.clearAllMocks();
+  setFontScale(1);
   jest.useFakeTimers({ now: new Date("2026-05-15T12:00:00"), doNotFake: ["hrtime"] });
 });
 

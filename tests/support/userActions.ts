@@ -1,6 +1,7 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
 import { Alert, BackHandler } from "react-native";
 
+import { TAB_ROLE } from "@/app/navigation/tabs";
 import { flushUpdates } from "@/tests/support/appLifecycle";
 
 const addBackListener = jest.spyOn(BackHandler, "addEventListener");
@@ -19,7 +20,7 @@ export function pressButton(name) {
 }
 
 export function openTab(name) {
-  return pressControl("tab", name);
+  return pressControl(TAB_ROLE, name);
 }
 
 export async function fillField(label, text) {

@@ -74,13 +74,13 @@ test.each([
 });
 
 test.each([
-  ["a text file", "isn't a Trug backup", strToU8("Date,Species\r\n2026-05-10,Dandelion")],
-  ["an empty archive", "isn't a Trug backup", zipSync({})],
-  ["an archive without a manifest", "isn't a Trug backup", zipSync({ [PHOTO_PATH]: PHOTO_BYTES })],
-  ["a manifest of another format", "isn't a Trug backup", zipWithManifest({ format: "other" })],
+  ["a text file", "isn’t a Trug backup", strToU8("Date,Species\r\n2026-05-10,Dandelion")],
+  ["an empty archive", "isn’t a Trug backup", zipSync({})],
+  ["an archive without a manifest", "isn’t a Trug backup", zipSync({ [PHOTO_PATH]: PHOTO_BYTES })],
+  ["a manifest of another format", "isn’t a Trug backup", zipWithManifest({ format: "other" })],
   ["a newer version", "newer version of Trug", zipWithManifest({ version: 2, entries: undefined })],
-  ["a manifest that is not JSON", "can't be read", zipWithManifestText("{")],
-  ["a repeated id", "can't be read", zipWithManifest({ entries: [...VERSION_1_ENTRIES, ...VERSION_1_ENTRIES] })],
+  ["a manifest that is not JSON", "can’t be read", zipWithManifestText("{")],
+  ["a repeated id", "can’t be read", zipWithManifest({ entries: [...VERSION_1_ENTRIES, ...VERSION_1_ENTRIES] })],
   ["two backups in one archive", "more than one", zipSync({ ...FILES, ...renameFiles((path) => `old/${path}`) })],
   ["an encrypted archive", "password", zipWithDirectoryField(MANIFEST_PATH, "flagsAndMethod", 1)],
   ["LZMA compression", "compression", zipWithDirectoryField(MANIFEST_PATH, "flagsAndMethod", 14 << 16)],
@@ -117,29 +117,38 @@ test("a backup truncated at any length is reported as damaged", async () => {
   }
 });
 
+async function clearStoredLog() {
+  const { entries, photos } = await readStoredLog(storage);
+  for (const entry of entries) await storage.logRepository.deleteEntry(entry.id);
+  for (const fileName of Object.keys(photos)) await storage.fileService.photoDirectory.deleteFile(fileName);
+}
+
+/** Resolves to the log that the user was told to expect: nothing after a refusal, or no photo if it was reported missing. */
+async function restoreAndPredictLog(bytes) {
+  try {
+    const { missingPhotoCount } = await inspectBackupBytes(storage, bytes);
+    await restoreBackupBytes(storage, bytes);
+    return missingPhotoCount > 0 ? { ...RESTORED_LOG, photos: {} } : RESTORED_LOG;
+  } catch (error) {
+    if (error instanceof BackupError) return EMPTY_LOG;
+    throw error;
+  }
+}
+
 test.each([0, 6])("no corrupted byte at compression level %i restores wrong data", async (level) => {
   const originalBytes = zipSync(FILES, { level });
 
   for (const index of originalBytes.keys()) {
     const bytes = originalBytes.slice();
     bytes[index] ^= 0xff;
+    await clearStoredLog();
 
-    const error = await restoreBackupBytes(storage, bytes).catch((reason) => reason);
+    const expectedLog = await restoreAndPredictLog(bytes);
 
-    if (error) {
-      expect(error).toBeInstanceOf(BackupError);
-      expect(await readStoredLog(storage)).toEqual(EMPTY_LOG);
-      continue;
-    }
-    // A photo whose path is corrupted is reported as missing.
-    const { missingPhotoCount } = await inspectBackupBytes(storage, bytes);
-    expect(await readStoredLog(storage)).toEqual(
-      missingPhotoCount > 0 ? { ...RESTORED_LOG, photos: {} } : RESTORED_LOG,
-    );
-    storage = await createMemoryStorage();
+    expect(await readStoredLog(storage)).toEqual(expectedLog);
   }
 });
 
 test("an unexpected error is described without its technical message", () => {
-  expect(getBackupErrorMessage(new Error("ENOSPC"))).toMatch(/^That didn't work\. .* try again\.$/);
+  expect(getBackupErrorMessage(new Error("ENOSPC"))).toMatch(/^That didn’t work\. .* try again\.$/);
 });

@@ -27,7 +27,7 @@ const positionArbitrary = fc.record({
   accuracyMeters: fc.option(fc.double({ min: 0.1, max: 10_000, noNaN: true })),
 });
 const textArbitrary = fc.oneof(fc.string(), fc.string({ unit: "binary" })).filter((text) => !text.includes("\0"));
-const findArbitrary = fc.record({
+const entryArbitrary = fc.record({
   id: fc.uuid(),
   speciesId: fc.constantFrom("sloe", "removed-species"),
   foundOn: timestampArbitrary.map((timestamp) => timestamp.slice(0, 10)),
@@ -46,17 +46,20 @@ async function restoreToEmptyLog(bytes) {
 }
 
 test("backup then restore returns every field and every photo byte", async () => {
-  const property = fc.asyncProperty(fc.uniqueArray(findArbitrary, { selector: (find) => find.id }), async (finds) => {
-    const entries = finds.map(({ position, photos, ...fields }) =>
-      buildLogEntry({ ...fields, ...position, photoFileNames: photos.map(([name]) => name) }),
-    );
-    const photos = Object.fromEntries(finds.flatMap((find) => find.photos));
+  const property = fc.asyncProperty(
+    fc.uniqueArray(entryArbitrary, { selector: (sample) => sample.id }),
+    async (samples) => {
+      const entries = samples.map(({ position, photos, ...fields }) =>
+        buildLogEntry({ ...fields, ...position, photoFileNames: photos.map(([name]) => name) }),
+      );
+      const photos = Object.fromEntries(samples.flatMap((sample) => sample.photos));
 
-    const restoredLog = await restoreToEmptyLog(await createBackupBytes(await createMemoryStorage(entries, photos)));
+      const restoredLog = await restoreToEmptyLog(await createBackupBytes(await createMemoryStorage(entries, photos)));
 
-    expect(new Set(restoredLog.entries)).toEqual(new Set(entries));
-    expect(restoredLog.photos).toEqual(photos);
-  });
+      expect(new Set(restoredLog.entries)).toEqual(new Set(entries));
+      expect(restoredLog.photos).toEqual(photos);
+    },
+  );
 
   await fc.assert(property, { seed: 20260515, numRuns: 100 });
 });

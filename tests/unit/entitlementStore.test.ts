@@ -20,7 +20,7 @@ function createTestStore({ mode, isOnline = true, entitlementCache = null } = {}
   return { getState, billingService, writeField, getEntitlement: jest.spyOn(billingService, "getEntitlement") };
 }
 
-function answerInactiveAfterDelay() {
+function resolveInactiveAfterDelay() {
   return new Promise((resolve) => setTimeout(() => resolve(INACTIVE_ENTITLEMENT), 5000));
 }
 
@@ -66,7 +66,7 @@ test.each(["slow", "unreachable"])("a check in %s mode leaves the cache unchange
 
 test("a check that began before a purchase is ignored", async () => {
   const { getState, getEntitlement } = createTestStore();
-  getEntitlement.mockImplementation(answerInactiveAfterDelay);
+  getEntitlement.mockImplementation(resolveInactiveAfterDelay);
 
   getState().checkEntitlement();
   getState().purchasePlan("yearly");
@@ -77,7 +77,7 @@ test("a check that began before a purchase is ignored", async () => {
 
 test("a check that began during a purchase is ignored", async () => {
   const { getState, getEntitlement } = createTestStore();
-  getEntitlement.mockImplementation(answerInactiveAfterDelay);
+  getEntitlement.mockImplementation(resolveInactiveAfterDelay);
 
   getState().purchasePlan("yearly");
   getState().checkEntitlement();
@@ -91,4 +91,16 @@ test("a purchase that returns an inactive entitlement fails", async () => {
   jest.spyOn(billingService, "purchase").mockResolvedValue(INACTIVE_ENTITLEMENT);
 
   await expect(getState().purchasePlan("weekly")).rejects.toMatchObject({ code: "failed" });
+});
+
+test("a check that began before a restore is ignored", async () => {
+  const { getState, billingService, getEntitlement } = createTestStore();
+  getEntitlement.mockImplementation(resolveInactiveAfterDelay);
+  jest.spyOn(billingService, "restore").mockResolvedValue(ACTIVE_CACHE);
+
+  getState().checkEntitlement();
+  getState().restorePurchases();
+  await jest.runAllTimersAsync();
+
+  expect(getState().premiumStatus).toBe("active");
 });

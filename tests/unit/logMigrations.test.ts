@@ -32,10 +32,15 @@ test("concurrent first calls open the database once", async () => {
   expect(openDatabase).toHaveBeenCalledTimes(1);
 });
 
-test("the connection uses WAL and a busy timeout", async () => {
+test("the connection uses WAL", async () => {
   await migrateDatabase(database);
 
   expect(await database.getAllAsync("PRAGMA journal_mode", [])).toEqual([{ journal_mode: "wal" }]);
+});
+
+test("the connection has a busy timeout", async () => {
+  await migrateDatabase(database);
+
   expect(await database.getAllAsync("PRAGMA busy_timeout", [])).toEqual([{ timeout: 5000 }]);
 });
 

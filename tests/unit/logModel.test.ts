@@ -1,60 +1,74 @@
 import * as fc from "fast-check";
+
 import { listAllEntries } from "@/lib/export/listAllEntries";
+import { createBlankFormValues } from "@/lib/logForm";
+import { saveLogEntry } from "@/lib/saveLogEntry";
 import { createLogRepository } from "@/services/logRepository";
+import { createUndoStore } from "@/stores/undoStore";
 import { buildLogEntry } from "@/tests/support/buildLogEntry";
 import { createMemoryStorage } from "@/tests/support/memoryStorage";
 
+const trimText = (text) => text.trim();
+
 const fieldsArbitrary = fc.record({
   foundOn: fc.constantFrom("2025-10-26", "2026-03-29", "2026-05-10"),
-  locationLabel: fc.option(fc.string({ minLength: 1 })),
-  notes: fc.string({ unit: "grapheme" }),
-  updatedAt: fc.constantFrom("2026-05-09T09:00:00.000Z", "2026-05-10T09:00:00.000Z", "2026-05-11T09:00:00.000Z"),
+  locationLabel: fc.string().map(trimText).filter(Boolean),
+  notes: fc.string({ unit: "grapheme" }).map(trimText),
 });
 
-function selectEntry(model, index) {
-  return [...model.entriesById.values()][index % model.entriesById.size];
+function selectEntryId(model, index) {
+  return [...model.fieldsById.keys()][index % model.fieldsById.size];
 }
 
-async function saveEntry(model, storage, entry) {
-  await storage.logRepository.saveEntry(entry);
-  model.entriesById.set(entry.id, entry);
+function saveFields({ logRepository }, entryId, fields) {
+  const values = { ...createBlankFormValues(fields.foundOn, "dandelion"), ...fields };
+  return saveLogEntry(logRepository, { entryId, values, isPremium: true, now: new Date("2026-05-15T12:00:00Z") });
 }
 
 const ACTIONS = {
-  async addEntry(model, storage, { fields }) {
-    await saveEntry(model, storage, buildLogEntry(fields));
+  async addEntry(model, system, { fields }) {
+    const { id } = buildLogEntry();
+    await saveFields(system, id, fields);
+    model.fieldsById.set(id, fields);
   },
 
-  async editEntry(model, storage, { fields, index }) {
-    const entry = selectEntry(model, index);
-    if (entry) await saveEntry(model, storage, { ...entry, ...fields });
+  async editEntry(model, system, { fields, index }) {
+    const id = selectEntryId(model, index);
+    if (!id) return;
+    await saveFields(system, id, fields);
+    model.fieldsById.set(id, fields);
   },
 
-  async deleteEntry(model, { logRepository }, { index }) {
-    const entry = selectEntry(model, index);
-    if (!entry) return;
-    await logRepository.deleteEntry(entry.id);
-    model.entriesById.delete(entry.id);
-    model.deletedEntries.push(entry);
+  async deleteEntry(model, { logRepository, undoStore }, { index }) {
+    const id = selectEntryId(model, index);
+    if (!id) return;
+    undoStore.getState().addDeletedEntries([await logRepository.getEntry(id)]);
+    await logRepository.deleteEntry(id);
+    model.deletedFieldsById.set(id, model.fieldsById.get(id));
+    model.fieldsById.delete(id);
   },
 
-  async undoDeletes(model, { logRepository }) {
-    await logRepository.mergeEntries(model.deletedEntries);
-    for (const entry of model.deletedEntries.splice(0)) model.entriesById.set(entry.id, entry);
+  async undoDeletions(model, { logRepository, undoStore }) {
+    await logRepository.mergeEntries(undoStore.getState().deletedEntries);
+    undoStore.getState().clearDeletedEntries();
+    model.fieldsById = new Map([...model.fieldsById, ...model.deletedFieldsById]);
+    model.deletedFieldsById.clear();
   },
 
-  async failWrites(model, { database, logRepository }, { fields, index }) {
-    const entry = buildLogEntry({ ...selectEntry(model, index), ...fields });
+  async failWrites(model, system, { fields, index }) {
+    const { database, logRepository, undoStore } = system;
+    const id = selectEntryId(model, index) ?? buildLogEntry().id;
     await database.execAsync("PRAGMA query_only = ON");
-    await expect(logRepository.saveEntry(entry)).rejects.toThrow("readonly");
-    await expect(logRepository.deleteEntry(entry.id)).rejects.toThrow("readonly");
-    await expect(logRepository.mergeEntries(model.deletedEntries)).rejects.toThrow("readonly");
+    await expect(saveFields(system, id, fields)).rejects.toThrow("readonly");
+    await expect(logRepository.deleteEntry(id)).rejects.toThrow("readonly");
+    await expect(logRepository.mergeEntries(undoStore.getState().deletedEntries)).rejects.toThrow("readonly");
     await database.execAsync("PRAGMA query_only = OFF");
   },
 
-  async relaunchApp(model, storage) {
-    storage.logRepository = createLogRepository(async () => storage.database);
-    model.deletedEntries = [];
+  async relaunchApp(model, system) {
+    system.logRepository = createLogRepository(async () => system.database);
+    system.undoStore = createUndoStore();
+    model.deletedFieldsById.clear();
   },
 };
 
@@ -64,20 +78,22 @@ const stepArbitrary = fc.record({
   index: fc.nat(),
 });
 
-async function expectLogToMatchModel({ logRepository }, model) {
+async function expectLogToMatchModel({ logRepository }, { fieldsById }) {
   const entries = await listAllEntries(logRepository);
-  expect(entries).toHaveLength(model.entriesById.size);
-  expect(new Map(entries.map((entry) => [entry.id, entry]))).toEqual(model.entriesById);
-  expect(await logRepository.countEntries()).toBe(model.entriesById.size);
+  expect(entries).toHaveLength(fieldsById.size);
+  expect(
+    new Map(entries.map(({ id, foundOn, locationLabel, notes }) => [id, { foundOn, locationLabel, notes }])),
+  ).toEqual(fieldsById);
+  expect(await logRepository.countEntries()).toBe(fieldsById.size);
 }
 
 test("no sequence of add, edit, delete, undo, failed write and relaunch loses or duplicates an entry", async () => {
   const property = fc.asyncProperty(fc.array(stepArbitrary, { maxLength: 50, size: "max" }), async (steps) => {
-    const model = { entriesById: new Map(), deletedEntries: [] };
-    const storage = await createMemoryStorage();
+    const model = { fieldsById: new Map(), deletedFieldsById: new Map() };
+    const system = { ...(await createMemoryStorage()), undoStore: createUndoStore() };
     for (const step of steps) {
-      await ACTIONS[step.action](model, storage, step);
-      await expectLogToMatchModel(storage, model);
+      await ACTIONS[step.action](model, system, step);
+      await expectLogToMatchModel(system, model);
     }
   });
 

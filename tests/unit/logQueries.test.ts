@@ -58,13 +58,18 @@ test("a month's entries come from earlier years only, newest first", async () =>
   expect(entries.map((entry) => entry.foundOn)).toEqual(["2025-05-01", "2024-05-31"]);
 });
 
-test("recent labels are distinct, latest first, in their latest spelling", async () => {
-  const entries = ["Moor", "Leigh Woods", "canal path", null, "Canal path"].map((locationLabel, index) =>
+test.each([
+  ["are latest first", ["Moor", "Leigh Woods"], ["Leigh Woods", "Moor"]],
+  ["appear once, in their latest spelling", ["canal path", "Canal path"], ["Canal path"]],
+  ["skip entries without a label", ["Moor", null], ["Moor"]],
+  ["stop at the limit", ["Moor", "Heath", "Fen"], ["Fen", "Heath"]],
+])("recent labels %s", async (_behavior, labels, expectedLabels) => {
+  const entries = labels.map((locationLabel, index) =>
     buildLogEntry({ locationLabel, createdAt: `2026-05-10T09:0${index}:00.000Z` }),
   );
   const { logRepository } = await createMemoryStorage(entries);
 
-  expect(await logRepository.listRecentLocationLabels(2)).toEqual(["Canal path", "Leigh Woods"]);
+  expect(await logRepository.listRecentLocationLabels(2)).toEqual(expectedLabels);
 });
 
 test("each referenced photo is listed once", async () => {

@@ -5,7 +5,7 @@ import { QUERY_KEYS } from "@/hooks/queryKeys";
 import { useServices } from "@/hooks/useServices";
 import { attachPendingPhoto, deleteUnreferencedPhotos } from "@/lib/photoMaintenance";
 
-/** Returns a function to await before reading drafts. The recovery runs once a launch and never rejects. */
+/** Returns a function to await before reading drafts. It never rejects, and does nothing once it has succeeded. */
 export function usePendingPhotoRecovery(): () => Promise<void> {
   const services = useServices();
   const queryClient = useQueryClient();
@@ -19,11 +19,12 @@ export function usePendingPhotoRecovery(): () => Promise<void> {
 }
 
 /** Runs once at launch. A failure is not shown, because it loses nothing and the next launch runs again. */
-export function usePhotoCleanup(): void {
+export function useFileCleanup(): void {
   const services = useServices();
   const recoverPendingPhoto = usePendingPhotoRecovery();
   const { mutate: runCleanup } = useMutation({
     mutationFn: async () => {
+      await services.fileService.deleteExpiredFiles();
       await recoverPendingPhoto();
       await deleteUnreferencedPhotos(services);
     },

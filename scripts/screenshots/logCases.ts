@@ -1,8 +1,12 @@
-import { chooseFile, fillField } from "@/dev/browser/previewPage";
-import { swipeLeft } from "@/dev/browser/touchGestures";
-import { PREMIUM_STATE, revealText, type ScreenshotCase, type ScreenshotStep } from "@/dev/screenshots/screenshotCase";
-
-const LOG_ROW = /, \d+ \w{3} \d{4}/;
+import { LOG_ROW_LABEL } from "@/scripts/preview/logRowLabel";
+import { chooseFile, fillField } from "@/scripts/preview/previewPage";
+import { swipeLeft } from "@/scripts/preview/touchGestures";
+import {
+  PREMIUM_STATE,
+  revealText,
+  type ScreenshotCase,
+  type ScreenshotStep,
+} from "@/scripts/screenshots/screenshotCase";
 
 const FILL_EDITOR_STEPS: ScreenshotStep[] = [
   /^(Add a|Log your first) find$/,
@@ -13,19 +17,19 @@ const FILL_EDITOR_STEPS: ScreenshotStep[] = [
 ];
 
 const addPhoto: ScreenshotStep = (page) => chooseFile(page, "Choose photo", "assets/thumbnails/blackberry.webp");
-const swipeFirstRow: ScreenshotStep = (page) => swipeLeft(page.getByRole("button", { name: LOG_ROW }).first());
+const swipeFirstRow: ScreenshotStep = (page) => swipeLeft(page.getByRole("button", { name: LOG_ROW_LABEL }).first());
 
 const LIST_CASES: ScreenshotCase[] = [
-  { name: "log", query: { finds: "120" }, storedState: PREMIUM_STATE },
+  { name: "log", query: { entries: "120" }, storedState: PREMIUM_STATE },
   { name: "log-empty" },
-  { name: "log-loading", query: { log: "loading" } },
+  { name: "log-loading", isLoadingState: true, query: { log: "loading" } },
   { name: "log-error", query: { log: "unreadable" } },
-  { name: "log-lapsed", query: { finds: "14" } },
-  { name: "log-swiped", query: { finds: "4" }, steps: [swipeFirstRow] },
-  { name: "log-undo", query: { finds: "4" }, steps: [swipeFirstRow, "Delete"] },
+  { name: "log-lapsed", query: { entries: "14" } },
+  { name: "log-swiped", query: { entries: "4" }, steps: [swipeFirstRow] },
+  { name: "log-undo", query: { entries: "4" }, steps: [swipeFirstRow, "Delete"] },
   {
     name: "log-no-match",
-    query: { finds: "4" },
+    query: { entries: "4" },
     steps: [(page) => fillField(page, "Search plants, places and notes", "banana")],
   },
   {
@@ -38,19 +42,29 @@ const LIST_CASES: ScreenshotCase[] = [
       "Save",
     ],
   },
+  { name: "log-undo-failed", query: { entries: "4", log: "full" }, steps: [swipeFirstRow, "Delete", "Undo"] },
+  {
+    name: "draft-edit",
+    query: { entries: "4" },
+    steps: [LOG_ROW_LABEL, (page) => fillField(page, "Notes", "Half written"), (page) => page.reload(), "Carry on"],
+  },
   { name: "draft-offer", steps: [...FILL_EDITOR_STEPS, (page) => page.reload(), revealText("Carry on", "nearest")] },
 ];
 
 const EDITOR_CASES: ScreenshotCase[] = [
-  { name: "editor", query: { finds: "4", location: "precise" }, steps: [...FILL_EDITOR_STEPS, "Use current position"] },
+  {
+    name: "editor",
+    query: { entries: "4", location: "precise" },
+    steps: [...FILL_EDITOR_STEPS, "Use current position"],
+  },
   { name: "editor-blank", steps: ["Log your first find"] },
   { name: "editor-picker", steps: ["Log your first find", /^Species:/] },
   {
     name: "editor-invalid",
     steps: ["Log your first find", (page) => fillField(page, "Location", "Far hedge ".repeat(9)), "Save"],
   },
-  { name: "editor-limit-reached", query: { finds: "10" }, steps: ["Add a find"] },
-  { name: "editor-save-failed", query: { log: "unwritable" }, steps: [...FILL_EDITOR_STEPS, "Save"] },
+  { name: "editor-limit-reached", query: { entries: "10" }, steps: ["Add a find"] },
+  { name: "editor-save-failed", query: { log: "full" }, steps: [...FILL_EDITOR_STEPS, "Save"] },
   { name: "editor-locating", query: { location: "pending" }, steps: [...FILL_EDITOR_STEPS, "Use current position"] },
   {
     name: "editor-permissions-denied",
@@ -59,8 +73,8 @@ const EDITOR_CASES: ScreenshotCase[] = [
   },
   {
     name: "editor-photos",
-    query: { finds: "4", location: "approximate" },
-    steps: [LOG_ROW, "Use current position", addPhoto, addPhoto, revealText("Delete find")],
+    query: { entries: "4", location: "approximate" },
+    steps: [LOG_ROW_LABEL, "Use current position", addPhoto, addPhoto, revealText("Delete find")],
   },
   {
     name: "editor-photo-missing",
@@ -69,7 +83,7 @@ const EDITOR_CASES: ScreenshotCase[] = [
   },
   { name: "photo", steps: [...FILL_EDITOR_STEPS, addPhoto, "View photo 1"] },
   { name: "photo-missing", query: { photos: "missing" }, steps: [...FILL_EDITOR_STEPS, addPhoto, "View photo 1"] },
-  { name: "paywall-limit-reached", query: { finds: "10" }, steps: [...FILL_EDITOR_STEPS, "Save"] },
+  { name: "paywall-limit-reached", query: { entries: "10" }, steps: [...FILL_EDITOR_STEPS, "Save"] },
 ];
 
 export const LOG_CASES: ScreenshotCase[] = [...LIST_CASES, ...EDITOR_CASES].map((logCase) => ({

@@ -1,5 +1,10 @@
-import { fillField } from "@/dev/browser/previewPage";
-import { PREMIUM_STATE, revealText, type ScreenshotCase, type ScreenshotStep } from "@/dev/screenshots/screenshotCase";
+import { fillField } from "@/scripts/preview/previewPage";
+import {
+  PREMIUM_STATE,
+  revealText,
+  type ScreenshotCase,
+  type ScreenshotStep,
+} from "@/scripts/screenshots/screenshotCase";
 
 const WILD_GARLIC_ROW = /^Wild garlic,/;
 
@@ -17,7 +22,7 @@ export const GUIDE_CASES: ScreenshotCase[] = [
   { name: "recovery", query: { catalogue: "invalid" } },
 
   { name: "in-season" },
-  { name: "in-season-locked", query: { finds: "60" }, steps: [revealText("This time last year", "start")] },
+  { name: "in-season-locked", query: { entries: "60" }, steps: [revealText("This time last year", "start")] },
   { name: "in-season-other-month", storedState: PREMIUM_STATE, steps: ["Next month", "Next month"] },
   { name: "in-season-empty", query: { catalogue: "empty" } },
 
@@ -42,7 +47,7 @@ export const GUIDE_CASES: ScreenshotCase[] = [
   {
     name: "species-your-finds",
     tab: "Catalogue",
-    query: { finds: "60" },
+    query: { entries: "60" },
     steps: [/^Blackberry,/, revealText("Your finds")],
   },
   {

@@ -1,11 +1,11 @@
-import { chooseFile } from "@/dev/browser/previewPage";
+import { chooseFile } from "@/scripts/preview/previewPage";
 import {
   PREMIUM_STATE,
   revealText,
   STALE_PREMIUM_STATE,
   type ScreenshotCase,
   type ScreenshotStep,
-} from "@/dev/screenshots/screenshotCase";
+} from "@/scripts/screenshots/screenshotCase";
 
 const UPGRADE_BANNER = /^Unlock all/;
 
@@ -15,7 +15,7 @@ function chooseBackup(filePath: string = "tests/fixtures/backup-v1.zip"): Screen
 
 export const PAYWALL_CASES: ScreenshotCase[] = [
   { name: "paywall", steps: [UPGRADE_BANNER] },
-  { name: "paywall-loading", query: { billing: "slow" }, steps: [UPGRADE_BANNER] },
+  { name: "paywall-loading", isLoadingState: true, query: { billing: "slow" }, steps: [UPGRADE_BANNER] },
   { name: "paywall-purchasing", query: { billing: "slow" }, steps: [UPGRADE_BANNER, "Start free trial"] },
   {
     name: "paywall-cancelled",
@@ -51,12 +51,12 @@ export const SETTINGS_CASES: ScreenshotCase[] = [
   { name: "privacy", tab: "Settings", steps: ["Privacy"] },
   { name: "terms", tab: "Settings", steps: ["Terms"] },
 
-  { name: "backup", tab: "Settings", query: { finds: "8" }, steps: [/^Back up/] },
+  { name: "backup", tab: "Settings", query: { entries: "8" }, steps: [/^Back up/] },
   { name: "backup-empty", tab: "Settings", steps: [/^Back up/, revealText("Nothing to back up yet")] },
   {
     name: "backup-created",
     tab: "Settings",
-    query: { finds: "8" },
+    query: { entries: "8" },
     steps: [/^Back up/, "Create backup", revealText(/^Backup created/)],
   },
   {
@@ -72,7 +72,7 @@ export const SETTINGS_CASES: ScreenshotCase[] = [
   {
     name: "restore-failed",
     tab: "Settings",
-    query: { log: "unwritable" },
+    query: { log: "full" },
     steps: ["Restore from a backup", chooseBackup(), "Restore"],
   },
   { name: "restore-wrong-file", tab: "Settings", steps: ["Restore from a backup", chooseBackup("package.json")] },

@@ -1,6 +1,6 @@
 import type { Page } from "@playwright/test";
 
-import { PREVIEW_TIME, type PreviewSetup } from "@/dev/browser/previewPage";
+import { PREVIEW_TIME, type PreviewSetup } from "@/scripts/preview/previewPage";
 import type { StoredState } from "@/lib/storedState";
 
 /** A string or pattern presses the button with that name. */
@@ -10,6 +10,8 @@ export type ScreenshotCase = PreviewSetup & {
   name: string;
   tab?: "Catalogue" | "Log" | "Settings";
   steps?: ScreenshotStep[];
+  /** Captures the loading indicator instead of waiting for it to disappear. */
+  isLoadingState?: boolean;
 };
 
 const YEARLY_ENTITLEMENT = { active: true, plan: "yearly", expiresAt: "2027-09-20T09:30:00.000Z" } as const;
