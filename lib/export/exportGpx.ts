@@ -1,4 +1,4 @@
-import XmlBuilder from "fast-xml-builder";
+import { toXML } from "to-xml";
 import type { Species } from "@/lib/catalogueTypes";
 import { listAllEntries } from "@/lib/export/listAllEntries";
 import { type ExportOptions, type ExportResult, getSpeciesNames, writeExportFile } from "@/lib/export/textExport";
@@ -7,22 +7,25 @@ import { COORDINATE_DECIMAL_PLACES, getEntryPosition } from "@/lib/position";
 
 type EntryWithCoordinates = LogEntry & Coordinates;
 
+const INDENT_WIDTH = 2;
+
 /** XML 1.0 forbids these even as character references. */
 const XML_ILLEGAL_CHARACTERS = /[\u0000-\u0008\u000b\u000c\u000e-\u001f\ufffe\uffff]/g;
 
 /** Exports one waypoint for each entry that has coordinates. */
 export async function exportGpx(options: ExportOptions): Promise<ExportResult> {
   const entries = (await listAllEntries(options.logRepository)).filter(hasCoordinates);
-  const gpx = new XmlBuilder({ ignoreAttributes: false, format: true }).build({
-    "?xml": { "@_version": "1.0", "@_encoding": "UTF-8" },
+  const gpxDocument = {
+    "?": 'xml version="1.0" encoding="UTF-8"',
     gpx: {
-      "@_xmlns": "http://www.topografix.com/GPX/1/1",
-      "@_version": "1.1",
-      "@_creator": "Trug",
+      "@xmlns": "http://www.topografix.com/GPX/1/1",
+      "@version": "1.1",
+      "@creator": "Trug",
       metadata: { name: "Trug finds", time: options.now.toISOString() },
       wpt: entries.map((entry) => buildWaypoint(entry, options.catalogue)),
     },
-  });
+  };
+  const gpx = `${toXML(gpxDocument, undefined, INDENT_WIDTH)}\n`;
   return { fileName: await writeExportFile(gpx, "gpx", options), entryCount: entries.length };
 }
 
@@ -35,8 +38,8 @@ function buildWaypoint(entry: EntryWithCoordinates, catalogue: Species[]): Recor
   const longitude = entry.longitude === 180 ? -180 : entry.longitude;
   const description = [entry.locationLabel, entry.notes].filter(Boolean).join("\n");
   return {
-    "@_lat": entry.latitude.toFixed(COORDINATE_DECIMAL_PLACES),
-    "@_lon": longitude.toFixed(COORDINATE_DECIMAL_PLACES),
+    "@lat": entry.latitude.toFixed(COORDINATE_DECIMAL_PLACES),
+    "@lon": longitude.toFixed(COORDINATE_DECIMAL_PLACES),
     time: `${entry.foundOn}T12:00:00Z`,
     name: getSpeciesNames(catalogue, entry.speciesId).commonName,
     desc: description.replace(XML_ILLEGAL_CHARACTERS, "") || undefined,
