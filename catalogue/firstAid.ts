@@ -9,25 +9,41 @@ export const WHILE_WAITING_STEPS: string[] = [
   "Note what was eaten, how much and when.",
 ];
 
+const SPEAKER_STEP = "Put the phone on speaker. The 999 call handler will talk you through it.";
+
+const FINAL_CPR_STEPS = [
+  "Send someone else for a defibrillator, and follow its instructions.",
+  "Keep going until help takes over or they breathe normally.",
+];
+
 export const FIRST_AID_SECTIONS: TextSection[] = [
   {
     heading: "Not breathing: start CPR",
     paragraphs: [
       "Call 999 as soon as someone doesn’t respond. Tilt their head back, lift their chin and check for breathing for up to 10 seconds. If they aren’t breathing, or are only gasping, start CPR.",
     ],
-    listItems: [
-      "Put the phone on speaker. The 999 call handler will talk you through it.",
+  },
+  {
+    heading: "CPR for an adult",
+    steps: [
+      SPEAKER_STEP,
       "Lay them on their back. Put the heel of one hand on the centre of their chest, with your other hand on top.",
-      "For an adult, press straight down 5–6 cm and release, 100–120 times a minute. If you know how, give 2 rescue breaths after every 30 presses, wiping their lips clean first.",
-      "For a child or baby, give 5 rescue breaths before any presses. Tilt a child’s head back, lift the chin, pinch the nose and blow into the mouth until the chest rises. Keep a baby’s head level, and cover both mouth and nose with your mouth.",
-      "Then give the child or baby 30 presses to every 2 breaths, at 100–120 presses a minute and a third of the chest’s depth. Use one hand for a child, and two thumbs or fingers for a baby.",
-      "Send someone else for a defibrillator, and follow its instructions.",
-      "Keep going until help takes over or they breathe normally.",
+      "Press straight down 5–6 cm and release, 100–120 times a minute. If you know how, give 2 rescue breaths after every 30 presses, wiping their lips clean first.",
+      ...FINAL_CPR_STEPS,
+    ],
+  },
+  {
+    heading: "CPR for a child or baby",
+    steps: [
+      SPEAKER_STEP,
+      "Lay them on their back, and give 5 rescue breaths before any presses. Tilt a child’s head back, lift the chin, pinch the nose and blow into the mouth until the chest rises. Keep a baby’s head level, and cover both mouth and nose with your mouth.",
+      "Then give 30 presses on the centre of the chest to every 2 breaths, at 100–120 presses a minute and a third of the chest’s depth. Use one hand for a child, and two thumbs or fingers for a baby.",
+      ...FINAL_CPR_STEPS,
     ],
   },
   {
     heading: "Unconscious but breathing: recovery position",
-    listItems: [
+    steps: [
       "Kneel beside them. Lay their nearer arm out at a right angle, and hold the back of their other hand against their nearer cheek.",
       "Bend their far knee, and pull on it to roll them towards you, onto their side.",
       "Tilt their head back and lift their chin to keep the airway open.",
@@ -37,7 +53,7 @@ export const FIRST_AID_SECTIONS: TextSection[] = [
   },
   {
     heading: "Having a fit",
-    listItems: [
+    steps: [
       "Call 999, and note the time that the fit started.",
       "Cushion their head and clear away hard objects. Move them only if they are in danger, such as beside water.",
       "Don’t hold them down, and put nothing in their mouth, not even your fingers.",
@@ -58,7 +74,7 @@ export const FIRST_AID_SECTIONS: TextSection[] = [
     paragraphs: [
       "A swollen throat or tongue, wheezing, trouble breathing or dizziness can mean anaphylaxis, which can kill.",
     ],
-    listItems: [
+    steps: [
       "If they have an adrenaline pen, use it at once in the outer thigh, through clothes if need be.",
       "Call 999 and say “anaphylaxis”.",
       "Lay them flat with their legs raised, or on their left side if pregnant. They can sit up if it is hard to breathe, but must not stand or walk, even if they feel better.",

@@ -89,4 +89,6 @@ export type TextSection = {
   heading: string;
   paragraphs?: string[];
   listItems?: string[];
+  /** Instructions to follow in order. */
+  steps?: string[];
 };

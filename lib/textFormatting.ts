@@ -20,3 +20,8 @@ export function getFirstNonBlankLine(text: string): string {
 export function joinNonEmpty(parts: (string | false | null | undefined)[], separator: string): string {
   return parts.filter(Boolean).join(separator);
 }
+
+/** Puts word joiners around each en dash, so that a range such as "5–6" stays on one line. */
+export function preventRangeBreaks(text: string): string {
+  return text.replaceAll("–", "\u2060–\u2060");
+}

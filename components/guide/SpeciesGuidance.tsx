@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
 
+import CautionList from "@/components/guide/CautionList";
 import ForagingLawRow from "@/components/guide/ForagingLawRow";
 import SeasonRow from "@/components/guide/SeasonRow";
 import TextSections from "@/components/guide/TextSections";
@@ -20,16 +21,13 @@ export default function SpeciesGuidance({ species }: SpeciesGuidanceProps): Reac
   return (
     <>
       <Section heading="Take care">
-        <BulletList items={species.cautions} bulletColor="error" />
+        <CautionList cautions={species.cautions} />
       </Section>
 
       <Section heading="How to identify">
         <BulletList items={species.identification} />
         {species.unreliableTests.length > 0 && (
-          <View style={tw`mt-1 gap-2 rounded-2xl bg-error-container p-4`}>
-            <GroupHeading color="error">Tests that mislead</GroupHeading>
-            <BulletList items={species.unreliableTests} bulletColor="error" />
-          </View>
+          <CautionList heading="Tests that mislead" cautions={species.unreliableTests} />
         )}
         {species.harmlessConfusions.length > 0 && (
           <View style={tw`mt-2 gap-2`}>
