@@ -15,17 +15,17 @@ export default function MessageToast({ message, isVisible, onDismiss }: MessageT
   const { tw, isLargeText } = useTheme();
   const undoDeletion = useUndoDeletion();
   const hasUndoFailed = useUndo((state) => state.hasUndoFailed);
-  const avoidsAddButton = undoDeletion !== null && !isLargeText && !hasUndoFailed;
+  const avoidsAddButton = undoDeletion !== null && !isLargeText;
   if (!isVisible) return null;
 
   return (
     <View
       style={[
-        tw`mx-4 min-h-14 flex-row items-center self-stretch rounded-[28px] bg-foreground px-5 shadow-md`,
+        tw`mx-4 min-h-14 flex-row flex-wrap content-center items-center justify-end self-stretch rounded-[28px] bg-foreground px-5 shadow-md`,
         avoidsAddButton && tw`mr-22`,
       ]}
     >
-      <AppText color="surface" style={tw`flex-1 py-2`}>
+      <AppText color="surface" style={tw`shrink grow py-2`}>
         {message}
       </AppText>
       {undoDeletion && (

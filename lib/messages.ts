@@ -1,7 +1,6 @@
 import type { ConfirmationRequest } from "@/lib/deviceTypes";
-import { FREE_ENTRY_LIMIT } from "@/lib/logLimits";
 
-export const FULL_LOG_MESSAGE = `Your log is full. Saving more than ${FREE_ENTRY_LIMIT} finds needs Premium.`;
+export const FULL_LOG_MESSAGE = "Your log is full. Your finds are kept, but new ones need Premium.";
 export const SAVE_ERROR_MESSAGE = "Couldn't save. Try again.";
 export const EXPORT_ERROR_MESSAGE = "Couldn’t export. Check that your phone has free space, then try again.";
 export const LOG_UNCHANGED_MESSAGE = "Your log is unchanged.";

@@ -13,9 +13,9 @@ export function formatPlanTerms(plan: Plan): string {
   return `${trialText}${formatPlanPrice(plan)}. Renews automatically until you cancel in your store account.`;
 }
 
-export function getPurchaseErrorMessage(error: Error): string {
+export function getPurchaseErrorNotice(error: Error): { message: string; variant: "info" | "error" } {
   const code = error instanceof BillingError ? error.code : "failed";
-  if (code === "cancelled") return "Purchase cancelled. Nothing has changed.";
-  if (code === "network") return STORE_UNREACHABLE_MESSAGE;
-  return "The purchase didn’t go through. Try again.";
+  if (code === "cancelled") return { message: "Purchase cancelled. Nothing has changed.", variant: "info" };
+  if (code === "network") return { message: STORE_UNREACHABLE_MESSAGE, variant: "error" };
+  return { message: "The purchase didn’t go through. Try again.", variant: "error" };
 }

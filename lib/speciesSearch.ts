@@ -29,7 +29,10 @@ export function searchPoisonousPlants(plants: PoisonousPlant[], query: string): 
   if (words.length === 0) return [];
 
   const matchers = [createSubstringMatcher(query), ...words.map(createExactMatcher)];
-  return plants.filter((plant) => matchers.some((matchesName) => getAllNames(plant).some(matchesName)));
+  const matchesName = (name: string): boolean => matchers.some((matcher) => matcher(name));
+  const displayedNameMatches = plants.filter((plant) => getDisplayedNames(plant).some(matchesName));
+  const alternativeNameMatches = plants.filter((plant) => getAlternativeNames(plant).some(matchesName));
+  return [...new Set([...displayedNameMatches, ...alternativeNameMatches])];
 }
 
 /** Names the folk name or synonym that matches `query`, unless a name that the row already shows matches too. */

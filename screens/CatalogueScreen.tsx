@@ -60,6 +60,7 @@ export default function CatalogueScreen(): ReactNode {
       <SpeciesSearchResults
         query={query}
         matchingSpecies={matchingSpecies}
+        selectedHabitats={habitats}
         onSelectSpecies={(speciesId) => navigation.navigate("SpeciesDetail", { speciesId })}
         onClearFilters={clearFilters}
       />

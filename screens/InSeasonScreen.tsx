@@ -56,7 +56,7 @@ export default function InSeasonScreen(): ReactNode {
             <GroupHeading>{isCurrentMonth ? "In season now" : "Planning ahead"}</GroupHeading>
             <PoisonHelpButton />
           </View>
-          <AppText role="heading" variant="display" style={!isLargeText && tw`-mt-3`}>
+          <AppText role="heading" variant="display" style={!isLargeText && tw`-mt-2`}>
             {getMonthName(shownMonth)}
           </AppText>
         </View>

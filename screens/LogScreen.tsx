@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import DraftPrompts from "@/components/log/DraftPrompts";
 import EmptyLog from "@/components/log/EmptyLog";
 import EntryCounter from "@/components/log/EntryCounter";
+import FullLogNotice from "@/components/log/FullLogNotice";
 import LogEntryList from "@/components/log/LogEntryList";
 import LogReadError from "@/components/log/LogReadError";
 import LoadingIndicator from "@/components/ui/LoadingIndicator";
@@ -29,6 +30,7 @@ function SearchableLog(): ReactNode {
   const entries = data && !isError ? data.pages.flat() : [];
   const isLoading = isPending || isPlaceholderData;
   const isLogEmpty = !isError && !isLoading && query === "" && entries.length === 0;
+  const hasListControls = !isError && !isLogEmpty;
 
   function addEntry(): void {
     navigation.navigate("LogEntryEditor", {});
@@ -50,14 +52,17 @@ function SearchableLog(): ReactNode {
     <View style={tw`gap-3`}>
       <ScreenTitle title="Log" accessory={!isPremium && <EntryCounter />} />
       <DraftPrompts />
-      {!isLogEmpty && <SearchField label="Search plants, places and notes" query={query} onChangeQuery={setQuery} />}
+      {!isPremium && <FullLogNotice />}
+      {hasListControls && (
+        <SearchField label="Search plants, places and notes" query={query} onChangeQuery={setQuery} />
+      )}
     </View>
   );
 
   return (
     <View style={[tw`flex-1`, { paddingTop: insets.top }]}>
       <LogEntryList entries={entries} header={header} emptyState={renderEmptyState()} onEndReached={loadNextPage} />
-      {!isLogEmpty && (
+      {hasListControls && (
         <RoundButton
           label="Add a find"
           iconName="add"

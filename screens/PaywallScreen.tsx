@@ -1,6 +1,6 @@
 import { useIsFocused } from "@react-navigation/native";
 import { useEffect, type ReactNode } from "react";
-import { ScrollView, View } from "react-native";
+import { ScrollView, useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import IllustrationBanner from "@/components/guide/IllustrationBanner";
@@ -17,9 +17,13 @@ import { useEntitlement } from "@/hooks/useStores";
 import { useTheme } from "@/hooks/useTheme";
 import { FULL_LOG_MESSAGE, UNCONFIRMED_SUBSCRIPTION_MESSAGE } from "@/lib/messages";
 
+/** On a shorter window the illustrations would push the purchase button off the screen. */
+const MIN_ILLUSTRATED_HEIGHT = 700;
+
 export default function PaywallScreen({ route, navigation }: ScreenProps<"Paywall">): ReactNode {
   const { tw } = useTheme();
   const insets = useSafeAreaInsets();
+  const { height } = useWindowDimensions();
   const isFocused = useIsFocused();
   const { catalogue } = useServices();
   const premiumStatus = useEntitlement((state) => state.premiumStatus);
@@ -38,11 +42,15 @@ export default function PaywallScreen({ route, navigation }: ScreenProps<"Paywal
     <View style={[tw`flex-1 bg-primary-container`, { paddingTop: insets.top }]}>
       <RoundButton label="Close" iconName="close" onPress={navigation.goBack} style={tw`my-1 mr-4 self-end`} />
       <ScrollView style={tw`bg-background`} contentContainerStyle={{ paddingBottom: insets.bottom }}>
-        <View style={tw`bg-primary-container pb-2`}>
-          <IllustrationBanner />
-        </View>
+        {height >= MIN_ILLUSTRATED_HEIGHT && (
+          <View style={tw`bg-primary-container pb-2`}>
+            <IllustrationBanner />
+          </View>
+        )}
 
         <View style={tw`gap-4 p-4`}>
+          {route.params?.isLogFull && <Notice variant="info" message={FULL_LOG_MESSAGE} />}
+          {premiumStatus === "unconfirmed" && <Notice variant="info" message={UNCONFIRMED_SUBSCRIPTION_MESSAGE} />}
           <View style={tw`gap-2`}>
             <AppText role="heading" variant="display">
               Trug Premium
@@ -55,8 +63,6 @@ export default function PaywallScreen({ route, navigation }: ScreenProps<"Paywal
             ))}
           </View>
 
-          {route.params?.isLogFull && <Notice variant="info" message={FULL_LOG_MESSAGE} />}
-          {premiumStatus === "unconfirmed" && <Notice variant="info" message={UNCONFIRMED_SUBSCRIPTION_MESSAGE} />}
           <PlanSelector />
           {restoreMessage && <Notice message={restoreMessage} />}
 

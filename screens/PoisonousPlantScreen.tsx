@@ -22,7 +22,7 @@ export default function PoisonousPlantScreen({ route, navigation }: ScreenProps<
     <ScrollView>
       <Banner
         title="Poisonous: don’t eat"
-        description="If someone may have, get help now"
+        description="Eaten some? Get help now"
         fillColor="deadly"
         leadingIconName="skull"
         trailingIconName="arrow-forward"

@@ -24,7 +24,9 @@ export default function SpeciesIllustrationScreen({ route }: ScreenProps<"Specie
       <GroupHeading color="error">Look-alikes</GroupHeading>
       {groupLookAlikeNames(species).map(({ severity, names }) => (
         <View key={severity} accessible style={[tw`gap-x-2`, !isLargeText && tw`flex-row items-start`]}>
-          <SeverityBadge severity={severity} />
+          <View style={tw`min-w-22`}>
+            <SeverityBadge severity={severity} />
+          </View>
           <AppText variant="secondary" face="semibold" style={tw`shrink pt-px`}>
             {names.join(", ")}
           </AppText>

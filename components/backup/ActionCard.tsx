@@ -20,7 +20,7 @@ export default function ActionCard({ title, description, iconName, children }: A
             {title}
           </AppText>
         </View>
-        <AppText>{description}</AppText>
+        <AppText variant="body">{description}</AppText>
         {children}
       </View>
     </Card>

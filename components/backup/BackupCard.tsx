@@ -6,6 +6,7 @@ import Notice from "@/components/ui/Notice";
 import ProgressBar from "@/components/ui/ProgressBar";
 import { useCreateBackup } from "@/hooks/useLogExport";
 import { getBackupErrorMessage } from "@/lib/backup/backupErrorMessages";
+import { formatBackupContents } from "@/lib/backup/backupSummary";
 import { formatCount } from "@/lib/textFormatting";
 
 export default function BackupCard(): ReactNode {
@@ -24,13 +25,13 @@ export default function BackupCard(): ReactNode {
       {result && (
         <Notice
           variant="info"
-          message={`Backup created with ${formatCount(result.entryCount, "find")} and ${formatCount(result.photoCount, "photo")}. Check that it arrived where you sent it.`}
+          message={`Backup created with ${formatBackupContents(result)}. Check that it arrived where you sent it.`}
         />
       )}
       {result && result.missingPhotoCount > 0 && (
         <Notice message={`${formatCount(result.missingPhotoCount, "photo")} couldn’t be read from this phone.`} />
       )}
-      <Button label="Create backup" isBusy={isPending} onPress={createBackup} />
+      <Button label={isPending ? "Creating backup…" : "Create backup"} isBusy={isPending} onPress={createBackup} />
     </ActionCard>
   );
 }

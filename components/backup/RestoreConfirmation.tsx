@@ -10,10 +10,11 @@ import StatusMessage from "@/components/ui/StatusMessage";
 import { useRestoreBackup } from "@/hooks/useLogRestore";
 import { useStackNavigation } from "@/hooks/useStackNavigation";
 import { getBackupErrorMessage } from "@/lib/backup/backupErrorMessages";
+import { formatBackupContents, listRestoreEffects } from "@/lib/backup/backupSummary";
 import type { BackupPreview } from "@/lib/backup/inspectBackup";
 import { formatDate } from "@/lib/dates";
 import { LOG_UNCHANGED_MESSAGE } from "@/lib/messages";
-import { formatCount, formatInteger } from "@/lib/textFormatting";
+import { formatCount } from "@/lib/textFormatting";
 
 type RestoreConfirmationProps = { preview: BackupPreview; onCancel(): void };
 
@@ -21,7 +22,7 @@ export default function RestoreConfirmation({ preview, onCancel }: RestoreConfir
   const navigation = useStackNavigation();
   const [progress, setProgress] = useState(0);
   const { mutate: restoreBackup, isPending, isSuccess, error } = useRestoreBackup(setProgress);
-  const { entryCount, photoCount, missingPhotoCount, newEntryCount, updatedEntryCount } = preview;
+  const { missingPhotoCount } = preview;
 
   function openLog(): void {
     navigation.goBack();
@@ -33,7 +34,7 @@ export default function RestoreConfirmation({ preview, onCancel }: RestoreConfir
       <StatusMessage
         graphic={<StatusIcon name="checkmark" />}
         title="Backup restored"
-        message={`${formatCount(newEntryCount, "find")} added and ${formatInteger(updatedEntryCount)} updated.`}
+        message="Every find in the backup is now in your log."
       >
         <Button label="Open your log" onPress={openLog} />
       </StatusMessage>
@@ -44,15 +45,9 @@ export default function RestoreConfirmation({ preview, onCancel }: RestoreConfir
     <ActionCard
       title={`Backup from ${formatDate(preview.createdAt)}`}
       iconName="archive"
-      description={`It holds ${formatCount(entryCount, "find")} and ${formatCount(photoCount, "photo")}.`}
+      description={`It holds ${formatBackupContents(preview)}.`}
     >
-      <BulletList
-        items={[
-          `${formatCount(newEntryCount, "find")} to add`,
-          `${formatCount(updatedEntryCount, "find")} to update with a later edit`,
-          `${formatCount(entryCount - newEntryCount - updatedEntryCount, "find")} already up to date`,
-        ]}
-      />
+      <BulletList items={listRestoreEffects(preview)} />
       {missingPhotoCount > 0 && (
         <Notice
           message={`The file is missing ${formatCount(missingPhotoCount, "photo")}. Everything else can be restored.`}

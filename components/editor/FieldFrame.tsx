@@ -8,7 +8,9 @@ type FieldFrameProps = { hasError: boolean; children: ReactNode };
 export default function FieldFrame({ hasError, children }: FieldFrameProps): ReactNode {
   const { tw } = useTheme();
   return (
-    <View style={tw`overflow-hidden rounded-2xl border bg-surface ${hasError ? "border-error" : "border-outline"}`}>
+    <View
+      style={tw`overflow-hidden rounded-2xl border bg-surface ${hasError ? "border-2 border-error" : "border-outline"}`}
+    >
       {children}
     </View>
   );

@@ -5,12 +5,12 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import DateField from "@/components/editor/DateField";
 import EditorHeader from "@/components/editor/EditorHeader";
-import FullLogNotice from "@/components/editor/FullLogNotice";
 import LocationField from "@/components/editor/LocationField";
 import PhotoField from "@/components/editor/PhotoField";
 import PositionField from "@/components/editor/PositionField";
 import SpeciesField from "@/components/editor/SpeciesField";
 import TextField from "@/components/editor/TextField";
+import FullLogNotice from "@/components/log/FullLogNotice";
 import Button from "@/components/ui/Button";
 import Notice from "@/components/ui/Notice";
 import type { EditorSource } from "@/hooks/useDrafts";

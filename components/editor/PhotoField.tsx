@@ -3,7 +3,6 @@ import { View } from "react-native";
 
 import FormField from "@/components/editor/FormField";
 import StoredPhoto from "@/components/log/StoredPhoto";
-import AppText from "@/components/ui/AppText";
 import Button from "@/components/ui/Button";
 import Icon from "@/components/ui/Icon";
 import Touchable from "@/components/ui/Touchable";
@@ -40,12 +39,9 @@ export default function PhotoField({ fileNames, photoRequest, onRemove }: PhotoF
               <Touchable
                 aria-label={`Remove photo ${index + 1}`}
                 onPress={() => onRemove(fileName)}
-                style={tw`flex-row items-center justify-center gap-1`}
+                style={tw`items-center justify-center`}
               >
-                <Icon name="close" color="error" size={16} />
-                <AppText variant="compact" color="error">
-                  Remove
-                </AppText>
+                <Icon name="trash-outline" color="error" size={22} />
               </Touchable>
             </View>
           ))}

@@ -15,15 +15,15 @@ type ComparisonHeaderProps = { species: Species; lookAlike: LookAlike };
 
 /** Shows both illustrations or neither, so that a lone picture is never taken for the wrong plant. */
 export default function ComparisonHeader({ species, lookAlike }: ComparisonHeaderProps): ReactNode {
-  const { tw, isLargeText } = useTheme();
+  const { tw, isLargeText, isHighContrast } = useTheme();
   const navigation = useStackNavigation();
   const hasIllustrations = getIllustration(lookAlike.id) !== null;
-  const columnStyle = [tw`gap-2 rounded-2xl p-3`, !isLargeText && tw`flex-1`];
+  const columnStyle = [tw`gap-2 rounded-2xl p-3`, isHighContrast && tw`border-2`, !isLargeText && tw`flex-1`];
   const illustrationStyle = tw`-mx-2 aspect-square`;
 
   return (
     <View style={[tw`gap-2`, !isLargeText && tw`flex-row`]}>
-      <View style={[columnStyle, tw`bg-primary-container`]}>
+      <View style={[columnStyle, tw`border-primary bg-primary-container`]}>
         {hasIllustrations && (
           <Touchable
             aria-label={`View ${species.commonName} full screen`}
@@ -35,7 +35,7 @@ export default function ComparisonHeader({ species, lookAlike }: ComparisonHeade
         )}
         <PlantNames name={species.commonName} scientificName={species.scientificName} />
       </View>
-      <View style={[columnStyle, tw`bg-error-container`]}>
+      <View style={[columnStyle, tw`border-error bg-error-container`]}>
         {hasIllustrations && (
           <Touchable
             aria-label={`View ${lookAlike.name} full screen`}

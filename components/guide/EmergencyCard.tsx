@@ -28,7 +28,11 @@ export default function EmergencyCard(): ReactNode {
       </AppText>
       <AppText variant="body">Call now. Don’t wait for symptoms: they can take hours or days to start.</AppText>
       {!isLargeText && emergencyButton}
-      <Button label="Not sure it’s harmful? Call 111" variant="dangerOutline" onPress={() => dialNumber("111")} />
+      <Button
+        label={"Not sure it’s harmful? Call\u00A0111"}
+        variant="dangerOutline"
+        onPress={() => dialNumber("111")}
+      />
       {failedNumber && <Notice message={`The call didn’t start. Dial ${failedNumber} from any phone.`} />}
     </View>
   );

@@ -22,16 +22,16 @@ export default function LookAlikeWarning({ speciesId, lookAlike }: LookAlikeWarn
     <View testID={`look-alike-${lookAlike.id}`} style={tw`px-4 pb-1 pt-4`}>
       <View style={[tw`gap-3`, !isLargeText && tw`flex-row items-center`]}>
         {getIllustration(lookAlike.id) && <PlantThumbnail illustrationId={lookAlike.id} size={56} isHazardous />}
-        <View style={tw`shrink grow`}>
-          <View style={tw`flex-row flex-wrap items-center justify-between gap-x-2`}>
-            <AppText role="heading" face="semibold" style={tw`shrink`}>
+        <View style={tw`shrink grow flex-row flex-wrap items-start justify-between gap-x-2 gap-y-1`}>
+          <View style={tw`shrink`}>
+            <AppText role="heading" face="semibold">
               {formatLookAlikeName(lookAlike)}
             </AppText>
-            <SeverityBadge severity={lookAlike.severity} />
+            <AppText variant="secondary" face="italic" color="foreground-secondary">
+              {lookAlike.scientificName}
+            </AppText>
           </View>
-          <AppText variant="secondary" face="italic" color="foreground-secondary">
-            {lookAlike.scientificName}
-          </AppText>
+          <SeverityBadge severity={lookAlike.severity} />
         </View>
       </View>
       <AppText style={tw`mt-2`}>{lookAlike.distinguishingFeatures}</AppText>

@@ -27,12 +27,12 @@ export default function MonthSelector({ shownMonth, currentMonth, onSelectMonth 
       <Touchable
         aria-label="Previous month"
         onPress={() => onSelectMonth(getPreviousMonth(shownMonth))}
-        style={tw`items-center justify-center`}
+        style={tw`z-10 items-center justify-center`}
       >
         <Icon name="chevron-back" />
       </Touchable>
       <GestureDetector gesture={tap}>
-        <View onLayout={(event) => setBarWidth(event.nativeEvent.layout.width)} style={tw`flex-1 justify-center`}>
+        <View onLayout={(event) => setBarWidth(event.nativeEvent.layout.width)} style={tw`-mx-2 flex-1 justify-center`}>
           <SeasonBar
             shadedMonths={[shownMonth]}
             outlinedMonth={shownMonth === currentMonth ? undefined : currentMonth}
@@ -42,7 +42,7 @@ export default function MonthSelector({ shownMonth, currentMonth, onSelectMonth 
       <Touchable
         aria-label="Next month"
         onPress={() => onSelectMonth(getNextMonth(shownMonth))}
-        style={tw`items-center justify-center`}
+        style={tw`z-10 items-center justify-center`}
       >
         <Icon name="chevron-forward" />
       </Touchable>

@@ -15,7 +15,7 @@ export default function PoisonHelpButton(): ReactNode {
     <Touchable aria-label="Poison help" onPress={() => navigation.navigate("PoisonHelp")} style={tw`justify-center`}>
       <View
         style={[
-          tw`flex-row items-center gap-1.5 rounded-full bg-error-container px-3 py-2`,
+          tw`flex-row items-center gap-1 rounded-full bg-error-container px-2.5 py-2`,
           isHighContrast && tw`border border-error`,
         ]}
       >

@@ -11,7 +11,7 @@ import Touchable from "@/components/ui/Touchable";
 import { useStackNavigation } from "@/hooks/useStackNavigation";
 import { useIsPremium } from "@/hooks/useStores";
 import { useTheme } from "@/hooks/useTheme";
-import type { Species } from "@/lib/catalogueTypes";
+import type { Habitat, Species } from "@/lib/catalogueTypes";
 import { formatRiskLabel, isSpeciesUnlocked } from "@/lib/speciesRules";
 import { capitalizeText, joinNonEmpty } from "@/lib/textFormatting";
 
@@ -19,11 +19,13 @@ type SpeciesRowProps = {
   species: Species;
   /** An extra line, shown only if the species is unlocked. */
   note?: string;
+  /** The habitat to show, if not the main one. */
+  habitat?: Habitat;
   /** Called only if the species is unlocked. A locked row opens the Paywall. */
   onSelect(speciesId: string): void;
 };
 
-export default function SpeciesRow({ species, note, onSelect }: SpeciesRowProps): ReactNode {
+export default function SpeciesRow({ species, note, habitat, onSelect }: SpeciesRowProps): ReactNode {
   const { tw, isLargeText } = useTheme();
   const navigation = useStackNavigation();
   const isPremium = useIsPremium();
@@ -44,7 +46,7 @@ export default function SpeciesRow({ species, note, onSelect }: SpeciesRowProps)
     );
   }
 
-  const habitatLabel = capitalizeText(species.habitats[0]);
+  const habitatLabel = capitalizeText(habitat ?? species.habitats[0]);
   return (
     <Touchable
       aria-label={joinNonEmpty([commonName, scientificName, habitatLabel, formatRiskLabel(species), note], ", ")}

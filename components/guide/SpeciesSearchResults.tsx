@@ -10,12 +10,13 @@ import GroupHeading from "@/components/ui/GroupHeading";
 import StatusMessage from "@/components/ui/StatusMessage";
 import WarningCard from "@/components/ui/WarningCard";
 import { useTheme } from "@/hooks/useTheme";
-import type { Species } from "@/lib/catalogueTypes";
+import type { Habitat, Species } from "@/lib/catalogueTypes";
 import { getMatchedNameLabel, searchPoisonousPlants } from "@/lib/speciesSearch";
 
 type SpeciesSearchResultsProps = {
   query: string;
   matchingSpecies: Species[];
+  selectedHabitats?: Habitat[];
   onSelectSpecies(speciesId: string): void;
   onClearFilters(): void;
 };
@@ -24,6 +25,7 @@ type SpeciesSearchResultsProps = {
 export default function SpeciesSearchResults({
   query,
   matchingSpecies,
+  selectedHabitats,
   onSelectSpecies,
   onClearFilters,
 }: SpeciesSearchResultsProps): ReactNode {
@@ -52,13 +54,14 @@ export default function SpeciesSearchResults({
       )}
       {matchingSpecies.length > 0 && (
         <View style={tw`gap-2`}>
-          {poisonousPlants.length > 0 && <GroupHeading>Foraging guide: different plants</GroupHeading>}
+          {poisonousPlants.length > 0 && <GroupHeading>Other plants that match</GroupHeading>}
           <Card>
             {matchingSpecies.map((species) => (
               <SpeciesRow
                 key={species.id}
                 species={species}
                 note={getMatchedNameLabel(species, query)}
+                habitat={species.habitats.find((habitat) => selectedHabitats?.includes(habitat))}
                 onSelect={onSelectSpecies}
               />
             ))}

@@ -1,15 +1,23 @@
 import type { ReactNode } from "react";
 
-import ErrorState from "@/components/ui/ErrorState";
+import Button from "@/components/ui/Button";
+import StatusIcon from "@/components/ui/StatusIcon";
+import StatusMessage from "@/components/ui/StatusMessage";
+import { useAnnouncement } from "@/hooks/useAnnouncement";
+
+const TITLE = "Couldn’t open your log";
 
 type LogReadErrorProps = { onRetry(): void };
 
 export default function LogReadError({ onRetry }: LogReadErrorProps): ReactNode {
+  useAnnouncement(TITLE);
   return (
-    <ErrorState
-      title="Couldn’t open your log"
+    <StatusMessage
+      graphic={<StatusIcon name="alert-circle" color="error" />}
+      title={TITLE}
       message="Nothing has been deleted. Check that your phone has free space and that Trug is up to date."
-      onRetry={onRetry}
-    />
+    >
+      <Button label="Retry" onPress={onRetry} />
+    </StatusMessage>
   );
 }

@@ -13,7 +13,7 @@ import { joinNonEmpty } from "@/lib/textFormatting";
 type PlanOptionProps = { plan: Plan; isSelected: boolean; isDisabled: boolean; onSelect(): void };
 
 export default function PlanOption({ plan, isSelected, isDisabled, onSelect }: PlanOptionProps): ReactNode {
-  const { tw } = useTheme();
+  const { tw, isLargeText } = useTheme();
   const trialLabel = plan.trialDays > 0 && `${plan.trialDays} days free`;
   const borderClasses = isSelected ? "border-2 border-primary p-[14px]" : "border border-outline p-[15px]";
 
@@ -31,7 +31,7 @@ export default function PlanOption({ plan, isSelected, isDisabled, onSelect }: P
         color={isSelected ? "primary" : "outline"}
         size={26}
       />
-      <View style={tw`flex-1 flex-row flex-wrap items-center justify-between gap-x-2`}>
+      <View style={[tw`flex-1 gap-x-2`, !isLargeText && tw`flex-row items-center justify-between`]}>
         <View style={tw`shrink flex-row flex-wrap items-center gap-x-2`}>
           <AppText face="semibold">{PLAN_NAMES[plan.id]}</AppText>
           {trialLabel && <Tag label={trialLabel} />}

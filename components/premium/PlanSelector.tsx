@@ -10,7 +10,7 @@ import { usePlans, usePurchase } from "@/hooks/useBilling";
 import { useTheme } from "@/hooks/useTheme";
 import type { PlanId } from "@/lib/billingTypes";
 import { STORE_UNREACHABLE_MESSAGE } from "@/lib/messages";
-import { formatPlanTerms, getPurchaseErrorMessage } from "@/lib/planText";
+import { formatPlanTerms, getPurchaseErrorNotice } from "@/lib/planText";
 
 export default function PlanSelector(): ReactNode {
   const { tw } = useTheme();
@@ -46,7 +46,7 @@ export default function PlanSelector(): ReactNode {
           />
         ))}
       </View>
-      {purchase.isError && <Notice message={getPurchaseErrorMessage(purchase.error)} />}
+      {purchase.isError && <Notice {...getPurchaseErrorNotice(purchase.error)} />}
       <Button
         label={selectedPlan.trialDays > 0 ? "Start free trial" : "Subscribe"}
         isBusy={purchase.isPending}

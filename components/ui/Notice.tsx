@@ -14,13 +14,18 @@ const NOTICE_VARIANTS = {
 type NoticeProps = { message: string; variant?: keyof typeof NOTICE_VARIANTS };
 
 export default function Notice({ message, variant = "error" }: NoticeProps): ReactNode {
-  const { tw } = useTheme();
+  const { tw, isHighContrast, isLargeText } = useTheme();
   const { iconName, contentColor, fillColor } = NOTICE_VARIANTS[variant];
   useAnnouncement(message);
 
   return (
-    <View style={tw`flex-row items-center gap-2.5 rounded-2xl bg-${fillColor} px-3.5 py-3`}>
-      <Icon name={iconName} color={contentColor} />
+    <View
+      style={[
+        tw`flex-row gap-2.5 rounded-2xl bg-${fillColor} px-3.5 py-3`,
+        isHighContrast && tw`border-2 border-${contentColor}`,
+      ]}
+    >
+      {!isLargeText && <Icon name={iconName} color={contentColor} />}
       <AppText role="alert" variant="secondary" face="semibold" color={contentColor} style={tw`flex-1`}>
         {message}
       </AppText>

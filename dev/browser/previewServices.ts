@@ -25,12 +25,19 @@ function createFakeLocationService(mode: PreviewOptions["location"]): LocationSe
   };
 }
 
+/** A browser has no system font scale. react-native-web reports 1, has no setter, and resets it on every resize. */
+function overrideFontScale(fontScale: number): void {
+  Dimensions.get("window").fontScale = fontScale;
+  Dimensions.addEventListener("change", (dimensions) => {
+    dimensions.window.fontScale = fontScale;
+  });
+}
+
 /** Replaces the device services that do nothing in a browser, and applies the options in the page's query string. */
 export function createPreviewServices(deviceServices: DeviceServices): Services {
   const options = parsePreviewOptions(window.location.search);
   const fileService = createBrowserFileService();
-  // A browser has no system font scale, and react-native-web has no setter for it.
-  Dimensions.get("window").fontScale = options.fontScale;
+  overrideFontScale(options.fontScale);
 
   return {
     ...deviceServices,

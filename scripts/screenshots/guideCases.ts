@@ -22,7 +22,8 @@ export const GUIDE_CASES: ScreenshotCase[] = [
   { name: "recovery", query: { catalogue: "invalid" } },
 
   { name: "in-season" },
-  { name: "in-season-locked", query: { entries: "60" }, steps: [revealText("This time last year", "start")] },
+  { name: "in-season-locked", steps: [revealText("Bilberry")] },
+  { name: "in-season-past-finds", query: { entries: "60" }, steps: [revealText("This time last year", "start")] },
   { name: "in-season-other-month", storedState: PREMIUM_STATE, steps: ["Next month", "Next month"] },
   { name: "in-season-empty", query: { catalogue: "empty" } },
 
@@ -33,7 +34,11 @@ export const GUIDE_CASES: ScreenshotCase[] = [
     storedState: PREMIUM_STATE,
     steps: [(page) => page.getByRole("checkbox", { name: "Coast" }).click()],
   },
-  { name: "catalogue-other-name", tab: "Catalogue", steps: [searchCatalogue("ramsons")] },
+  {
+    name: "catalogue-other-name",
+    tab: "Catalogue",
+    steps: [searchCatalogue("ramsons"), revealText(/^Also called/, "nearest")],
+  },
   { name: "catalogue-poisonous", tab: "Catalogue", steps: [searchCatalogue("hemlock")] },
   { name: "catalogue-mixed", tab: "Catalogue", steps: [searchCatalogue("dog")] },
   { name: "catalogue-empty", tab: "Catalogue", steps: [searchCatalogue("banana")] },
@@ -71,6 +76,6 @@ export const GUIDE_CASES: ScreenshotCase[] = [
   { name: "poison-help-first-aid", steps: ["Poison help", revealText(/CPR$/, "start")] },
   { name: "poison-help-plants", steps: ["Poison help", revealText("Poisonous plants", "start")] },
   { name: "poisonous-plant", steps: ["Poison help", /^Hemlock water/] },
-  { name: "poisonous-plant-symptoms", steps: ["Poison help", /^Foxglove/, revealText("Toxic parts", "start")] },
+  { name: "poisonous-plant-symptoms", steps: ["Poison help", /^Foxglove/, revealText("Symptoms")] },
   { name: "poisonous-plant-illustration", steps: ["Poison help", /^Hemlock,/, "View full screen"] },
 ];

@@ -15,7 +15,12 @@ function chooseBackup(filePath: string = "tests/fixtures/backup-v1.zip"): Screen
 
 export const PAYWALL_CASES: ScreenshotCase[] = [
   { name: "paywall", steps: [UPGRADE_BANNER] },
-  { name: "paywall-loading", isLoadingState: true, query: { billing: "slow" }, steps: [UPGRADE_BANNER] },
+  {
+    name: "paywall-loading",
+    isLoadingState: true,
+    query: { billing: "slow" },
+    steps: [UPGRADE_BANNER, revealText("Privacy", "nearest")],
+  },
   { name: "paywall-purchasing", query: { billing: "slow" }, steps: [UPGRADE_BANNER, "Start free trial"] },
   {
     name: "paywall-cancelled",

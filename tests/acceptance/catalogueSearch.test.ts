@@ -47,7 +47,7 @@ test("a poisonous plant's name gives poisonous results only", async () => {
 test("a query that matches both kinds lists them apart, poisonous first", async () => {
   await searchCatalogue("dog");
 
-  expect(listHeadings()).toEqual(["Catalogue", "Poisonous: don’t eat", "Foraging guide: different plants"]);
+  expect(listHeadings()).toEqual(["Catalogue", "Poisonous: don’t eat", "Other plants that match"]);
 });
 
 test("chips never hide a poisonous result", async () => {
@@ -56,6 +56,12 @@ test("chips never hide a poisonous result", async () => {
   await searchCatalogue("foxglove");
 
   expect(listLabels(/^Foxglove, poisonous/)).toHaveLength(1);
+});
+
+test("a row shows the habitat that was filtered for", async () => {
+  await pressControl("checkbox", "Grassland");
+
+  expect(listLabels(/^Chickweed/)).toEqual([expect.stringContaining("Grassland")]);
 });
 
 test("chips in one group combine with OR", async () => {

@@ -41,6 +41,14 @@ test.each([
   expect(searchPoisonousPlants(POISONOUS_PLANTS, query)).toMatchObject([{ id: expectedId }]);
 });
 
+test("a poisonous plant's own name ranks above another's folk name", () => {
+  expect(searchPoisonousPlants(POISONOUS_PLANTS, "hemlock").map((plant) => plant.id)).toEqual([
+    "hemlock",
+    "hemlock-water-dropwort",
+    "cowbane",
+  ]);
+});
+
 describe.each(POISONOUS_PLANTS)("$name", (plant) => {
   const names = [plant.name, plant.scientificName, ...plant.synonyms, ...plant.otherNames];
 
