@@ -25,6 +25,13 @@ module.exports = defineConfig([
   {
     rules: {
       "import/no-restricted-paths": ["error", { zones: IMPORT_ZONES }],
+      "no-restricted-syntax": [
+        "error",
+        {
+          selector: "TaggedTemplateExpression[tag.name='tw'][quasi.expressions.length>0]",
+          message: "React Compiler skips a component that interpolates into a tagged template. Use tw.style().",
+        },
+      ],
       "no-restricted-properties": [
         "error",
         { property: "toSorted", message: HERMES_MESSAGE },

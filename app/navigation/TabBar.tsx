@@ -50,7 +50,9 @@ export default function TabBar({ state, navigation, insets }: BottomTabBarProps)
           >
             <View
               style={[
-                tw`h-8 w-15 items-center justify-center rounded-2xl ${isSelected ? "bg-primary-container" : "bg-surface"}`,
+                tw.style(
+                  `h-8 w-15 items-center justify-center rounded-2xl ${isSelected ? "bg-primary-container" : "bg-surface"}`,
+                ),
                 isSelected && isHighContrast && tw`border-2 border-primary`,
               ]}
             >

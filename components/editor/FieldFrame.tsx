@@ -9,7 +9,9 @@ export default function FieldFrame({ hasError, children }: FieldFrameProps): Rea
   const { tw } = useTheme();
   return (
     <View
-      style={tw`overflow-hidden rounded-2xl border bg-surface ${hasError ? "border-2 border-error" : "border-outline"}`}
+      style={tw.style(
+        `overflow-hidden rounded-2xl border bg-surface ${hasError ? "border-2 border-error" : "border-outline"}`,
+      )}
     >
       {children}
     </View>

@@ -14,7 +14,7 @@ export default function RiskIndicator({ species }: RiskIndicatorProps): ReactNod
     <View style={tw`max-w-full flex-row items-center gap-1.5`}>
       <View
         testID="risk-dot"
-        style={tw`size-3 rounded-full border border-foreground bg-${getHighestSeverity(species)}`}
+        style={tw.style(`size-3 rounded-full border border-foreground bg-${getHighestSeverity(species)}`)}
       />
       <AppText variant="label" face="regular" style={tw`shrink`}>
         {formatRiskLabel(species)}

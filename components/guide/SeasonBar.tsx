@@ -25,7 +25,7 @@ export default function SeasonBar({ shadedMonths, outlinedMonth }: SeasonBarProp
             {isShaded && (
               <View
                 testID={`shaded-month-${month}`}
-                style={tw`absolute inset-y-0 bg-primary ${leftEdge} ${rightEdge}`}
+                style={tw.style(`absolute inset-y-0 bg-primary ${leftEdge} ${rightEdge}`)}
               />
             )}
             {isOutlined && (

@@ -1,4 +1,4 @@
-import { useRef, useState, type ReactNode } from "react";
+import { memo, useRef, useState, type ReactNode } from "react";
 import { View } from "react-native";
 import ReanimatedSwipeable, { type SwipeableMethods } from "react-native-gesture-handler/ReanimatedSwipeable";
 
@@ -13,7 +13,7 @@ import type { LogEntry } from "@/lib/logTypes";
 type LogEntryRowProps = { entry: LogEntry; isFirst: boolean; isLast: boolean; onDelete(entry: LogEntry): void };
 
 /** One row of a month's card. Swiping left reveals Delete. */
-export default function LogEntryRow({ entry, isFirst, isLast, onDelete }: LogEntryRowProps): ReactNode {
+function LogEntryRow({ entry, isFirst, isLast, onDelete }: LogEntryRowProps): ReactNode {
   const { tw } = useTheme();
   const navigation = useStackNavigation();
   const swipeableRef = useRef<SwipeableMethods>(null);
@@ -66,3 +66,16 @@ export default function LogEntryRow({ entry, isFirst, isLast, onDelete }: LogEnt
     </View>
   );
 }
+
+/** Every read of the log creates new entry objects, so rows compare `updatedAt`, which each edit increases. */
+function arePropsEqual(previous: LogEntryRowProps, next: LogEntryRowProps): boolean {
+  return (
+    previous.entry.id === next.entry.id &&
+    previous.entry.updatedAt === next.entry.updatedAt &&
+    previous.isFirst === next.isFirst &&
+    previous.isLast === next.isLast &&
+    previous.onDelete === next.onDelete
+  );
+}
+
+export default memo(LogEntryRow, arePropsEqual);

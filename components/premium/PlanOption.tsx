@@ -24,7 +24,7 @@ export default function PlanOption({ plan, isSelected, isDisabled, onSelect }: P
       aria-checked={isSelected}
       disabled={isDisabled}
       onPress={onSelect}
-      style={tw`flex-row items-center gap-2.5 rounded-2xl bg-surface ${borderClasses}`}
+      style={tw.style(`flex-row items-center gap-2.5 rounded-2xl bg-surface ${borderClasses}`)}
     >
       <Icon
         name={isSelected ? "checkmark-circle" : "ellipse-outline"}

@@ -28,7 +28,7 @@ export default function Banner({
     <Touchable
       aria-label={`${title}. ${description}`}
       onPress={onPress}
-      style={tw`flex-row items-center gap-3 bg-${fillColor} px-4 py-3`}
+      style={tw.style(`flex-row items-center gap-3 bg-${fillColor} px-4 py-3`)}
     >
       {leadingIconName && <Icon name={leadingIconName} color="surface" size={24} />}
       <View style={tw`flex-1`}>

@@ -45,7 +45,7 @@ export default function Button({
       disabled={isDisabled || isBusy}
       onPress={() => onPress()}
       style={[
-        tw`flex-row items-center justify-center gap-2 rounded-[26px] py-2 ${classes}`,
+        tw.style(`flex-row items-center justify-center gap-2 rounded-[26px] py-2 ${classes}`),
         isHighContrast && variant === "tonal" && tw`border border-outline`,
         isDisabled && !isBusy && tw`opacity-40`,
         style,

@@ -25,7 +25,7 @@ export default function Chip({ label, onPress, isChecked }: ChipProps): ReactNod
       onPress={onPress}
       style={tw`justify-center py-1`}
     >
-      <View style={tw`flex-row items-center gap-1 rounded-full border px-3.5 py-2 ${colorClasses}`}>
+      <View style={tw.style(`flex-row items-center gap-1 rounded-full border px-3.5 py-2 ${colorClasses}`)}>
         {isChecked && <Icon name="checkmark" color="surface" size={16} />}
         <AppText
           variant="secondary"

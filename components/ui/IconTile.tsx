@@ -10,7 +10,7 @@ type IconTileProps = { name: IconName; color?: ColorToken };
 export default function IconTile({ name, color = "primary" }: IconTileProps): ReactNode {
   const { tw } = useTheme();
   return (
-    <View style={tw`size-8 items-center justify-center rounded-[9px] bg-${color}`}>
+    <View style={tw.style(`size-8 items-center justify-center rounded-[9px] bg-${color}`)}>
       <Icon name={name} color="surface" size={18} />
     </View>
   );

@@ -21,8 +21,8 @@ export default function Notice({ message, variant = "error" }: NoticeProps): Rea
   return (
     <View
       style={[
-        tw`flex-row gap-2.5 rounded-2xl bg-${fillColor} px-3.5 py-3`,
-        isHighContrast && tw`border-2 border-${contentColor}`,
+        tw.style(`flex-row gap-2.5 rounded-2xl bg-${fillColor} px-3.5 py-3`),
+        isHighContrast && tw.style(`border-2 border-${contentColor}`),
       ]}
     >
       {!isLargeText && <Icon name={iconName} color={contentColor} />}

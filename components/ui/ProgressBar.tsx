@@ -17,7 +17,7 @@ export default function ProgressBar({ label, fraction }: ProgressBarProps): Reac
       aria-valuemin={0}
       aria-valuemax={100}
       aria-valuenow={percent}
-      style={tw`h-2 overflow-hidden rounded-full ${isHighContrast ? "border border-outline" : "bg-divider"}`}
+      style={tw.style(`h-2 overflow-hidden rounded-full ${isHighContrast ? "border border-outline" : "bg-divider"}`)}
     >
       <View style={[tw`h-full rounded-full bg-primary`, { width: `${percent}%` }]} />
     </View>

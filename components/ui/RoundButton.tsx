@@ -38,14 +38,14 @@ export default function RoundButton({
       role="button"
       aria-label={label}
       onPress={() => onPress()}
-      style={({ pressed }) => [tw`${sizeClass}`, style, pressed && tw`scale-90`]}
+      style={({ pressed }) => [tw.style(sizeClass), style, pressed && tw`scale-90`]}
     >
       {hasGlass ? (
         <GlassView colorScheme="light" tintColor={palette[fillColor]} style={circleStyle}>
           {icon}
         </GlassView>
       ) : (
-        <View style={[circleStyle, tw`bg-${fillColor} shadow-md`, isHighContrast && tw`border border-outline`]}>
+        <View style={[circleStyle, tw.style(`bg-${fillColor} shadow-md`), isHighContrast && tw`border border-outline`]}>
           {icon}
         </View>
       )}

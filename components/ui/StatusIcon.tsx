@@ -9,7 +9,7 @@ type StatusIconProps = { name: IconName; color?: "primary" | "error" };
 export default function StatusIcon({ name, color = "primary" }: StatusIconProps): ReactNode {
   const { tw } = useTheme();
   return (
-    <View style={tw`size-20 items-center justify-center rounded-full bg-${color}-container`}>
+    <View style={tw.style(`size-20 items-center justify-center rounded-full bg-${color}-container`)}>
       <Icon name={name} color={color} size={36} />
     </View>
   );

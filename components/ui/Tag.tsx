@@ -19,7 +19,7 @@ export default function Tag({
     <View style={tw`flex-row`}>
       <View
         style={[
-          tw`shrink flex-row items-center gap-1 rounded-full bg-${fillColor} px-2.5 py-0.5`,
+          tw.style(`shrink flex-row items-center gap-1 rounded-full bg-${fillColor} px-2.5 py-0.5`),
           isHighContrast && tw`border border-outline`,
         ]}
       >
