@@ -3,7 +3,7 @@ import { expect, test } from "@playwright/test";
 import { ILLUSTRATION_CAPTIONS } from "@/catalogue/illustrationCaptions";
 import { LOG_ROW_LABEL } from "@/scripts/preview/logRowLabel";
 import { openPreview, openTab, pressButton } from "@/scripts/preview/previewPage";
-import { pinchOpen, swipeLeft } from "@/scripts/preview/touchGestures";
+import { pinchOpen, swipeLeft, tapCenter } from "@/scripts/preview/touchGestures";
 
 async function openLogWithTwoEntries(page) {
   await openPreview(page, { query: { entries: "2" } });
@@ -57,7 +57,7 @@ test("a pinch enlarges the full-screen illustration", async ({ page }) => {
 test("a tap on a month's initial shows that month", async ({ page }) => {
   await openPreview(page);
 
-  await page.getByText("F", { exact: true }).tap();
+  await tapCenter(page.getByText("F", { exact: true }));
 
   await expect(page.getByRole("heading", { name: "February" })).toBeVisible();
 });
