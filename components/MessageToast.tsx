@@ -25,27 +25,29 @@ export default function MessageToast({ message, isVisible, onDismiss }: MessageT
         avoidsAddButton && tw`mr-22`,
       ]}
     >
-      <AppText color="surface" style={tw`shrink grow py-2`}>
+      <AppText color="surface" style={[tw`shrink grow py-3`, isLargeText ? tw`basis-32` : tw`basis-24`]}>
         {message}
       </AppText>
-      {undoDeletion && (
-        // Without `cancelable={false}`, the toast's pan responder takes over any tap that moves by 2 pt.
-        <Touchable aria-label="Undo" cancelable={false} onPress={undoDeletion} style={tw`-mr-3 justify-center px-3`}>
-          <AppText face="semibold" color="primary-container">
-            Undo
-          </AppText>
-        </Touchable>
-      )}
-      {hasUndoFailed && (
-        <Touchable
-          aria-label="Dismiss"
-          cancelable={false}
-          onPress={() => onDismiss()}
-          style={tw`-mr-4 ml-2 items-center justify-center`}
-        >
-          <Icon name="close" color="surface" />
-        </Touchable>
-      )}
+      <View style={tw`flex-row`}>
+        {undoDeletion && (
+          // Without `cancelable={false}`, the toast's pan responder takes over any tap that moves by 2 pt.
+          <Touchable aria-label="Undo" cancelable={false} onPress={undoDeletion} style={tw`-mr-3 justify-center px-3`}>
+            <AppText face="semibold" color="primary-container">
+              Undo
+            </AppText>
+          </Touchable>
+        )}
+        {hasUndoFailed && (
+          <Touchable
+            aria-label="Dismiss"
+            cancelable={false}
+            onPress={() => onDismiss()}
+            style={tw`-mr-4 ml-2 items-center justify-center`}
+          >
+            <Icon name="close" color="surface" />
+          </Touchable>
+        )}
+      </View>
     </View>
   );
 }

@@ -58,5 +58,5 @@ export const TEXT_VARIANTS: Record<TextVariant, TextVariantStyle> = {
   interface: { fontSize: 16, lineHeight: 24, face: "regular", maxFontScale: 2 },
   secondary: { fontSize: 14, lineHeight: 20, face: "regular", maxFontScale: 2 },
   label: { fontSize: 13, lineHeight: 18, face: "semibold", maxFontScale: 2 },
-  compact: { fontSize: 12, lineHeight: 16, face: "semibold", maxFontScale: 1.3 },
+  compact: { fontSize: 12, lineHeight: 16, face: "semibold", maxFontScale: 1.2 },
 };

@@ -32,7 +32,7 @@ export default function PlanOption({ plan, isSelected, isDisabled, onSelect }: P
         size={26}
       />
       <View style={[tw`flex-1 gap-x-2`, !isLargeText && tw`flex-row items-center justify-between`]}>
-        <View style={tw`shrink flex-row flex-wrap items-center gap-x-2`}>
+        <View style={[tw`flex-row flex-wrap items-center gap-x-2`, !isLargeText && tw`flex-1`]}>
           <AppText face="semibold">{PLAN_NAMES[plan.id]}</AppText>
           {trialLabel && <Tag label={trialLabel} />}
         </View>

@@ -26,7 +26,7 @@ export default function Notice({ message, variant = "error" }: NoticeProps): Rea
       ]}
     >
       {!isLargeText && <Icon name={iconName} color={contentColor} />}
-      <AppText role="alert" variant="secondary" face="semibold" color={contentColor} style={tw`flex-1`}>
+      <AppText role="alert" variant="secondary" face="semibold" color={contentColor} style={tw`flex-1 self-center`}>
         {message}
       </AppText>
     </View>

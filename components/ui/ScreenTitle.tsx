@@ -7,9 +7,15 @@ import { useTheme } from "@/hooks/useTheme";
 type ScreenTitleProps = { title: string; accessory?: ReactNode };
 
 export default function ScreenTitle({ title, accessory }: ScreenTitleProps): ReactNode {
-  const { tw } = useTheme();
+  const { tw, isLargeText } = useTheme();
   return (
-    <View style={tw`min-h-12 flex-row flex-wrap content-center items-center justify-between gap-x-1 gap-y-1`}>
+    <View
+      style={
+        isLargeText
+          ? tw`items-start gap-2`
+          : tw`min-h-12 flex-row flex-wrap content-center items-center justify-between gap-1`
+      }
+    >
       <AppText role="heading" variant="display">
         {title}
       </AppText>
