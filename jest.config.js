@@ -1,4 +1,4 @@
-process.env.TZ ??= "Europe/London";
+process.env.TZ = "Europe/London";
 
 const ACCEPTANCE_SETUP_FILE = "<rootDir>/tests/support/setUpAcceptanceTests.ts";
 
