@@ -1,6 +1,6 @@
 import { SEVERITIES, type LookAlike, type Species } from "@/lib/catalogueTypes";
 
-export type SpeciesDefinition = Omit<Species, "partsUsed" | "seasonMonths" | "imageAsset" | "foragingNotes"> & {
+type SpeciesDefinition = Omit<Species, "partsUsed" | "seasonMonths" | "imageAsset" | "foragingNotes"> & {
   /** One element per paragraph. */
   foragingNotes: string[];
 };

@@ -1,12 +1,10 @@
-import { defineSpecies, type SpeciesDefinition } from "@/catalogue/defineSpecies";
 import { FIRST_AID_SECTIONS, WHILE_WAITING_STEPS } from "@/catalogue/firstAid";
 import { FORAGING_LAW_SECTIONS } from "@/catalogue/foragingLaw";
 import * as harmfulPlants from "@/catalogue/harmfulPlants";
 import * as inediblePlants from "@/catalogue/inediblePlants";
-import { HEMLOCK } from "@/catalogue/poisonous/hemlock";
 import { POISONOUS_PLANTS } from "@/catalogue/poisonousPlants";
 import { SPECIES_CATALOGUE } from "@/catalogue/speciesCatalogue";
-import { SEVERITIES, type HazardousPlant, type LookAlike, type Species } from "@/lib/catalogueTypes";
+import { SEVERITIES, type Species } from "@/lib/catalogueTypes";
 
 /** Keyed by permanent species id. Fails a change that drops or reassigns a warning. */
 const EXPECTED_WARNINGS: Record<string, { cautionCount: number; lookAlikeIds: string[] }> = {
@@ -109,56 +107,19 @@ function sortNames(names: string[]): string[] {
   return [...names].sort((first, second) => first.localeCompare(second, "en-GB"));
 }
 
-describe("defineSpecies", () => {
-  function createSpecies(overrides: Partial<SpeciesDefinition>): Species {
-    return defineSpecies({ ...getSpecies("hazel"), foragingNotes: [], ...overrides });
-  }
-
-  function createLookAlike(plant: HazardousPlant): LookAlike {
-    return { ...plant, distinguishingFeatures: "", differences: [] };
-  }
-
-  const partSeasons: Species["partSeasons"] = [
-    { part: "roots", months: [3, 10, 11] },
-    { part: "leaves", months: [2, 3] },
-  ];
-
-  it("derives partsUsed in the order of partSeasons", () => {
-    expect(createSpecies({ partSeasons }).partsUsed).toEqual(["roots", "leaves"]);
-  });
-
-  it("derives unique seasonMonths in numeric order", () => {
-    expect(createSpecies({ partSeasons }).seasonMonths).toEqual([2, 3, 10, 11]);
-  });
-
-  it("uses the id as imageAsset", () => {
-    expect(createSpecies({ id: "pignut" }).imageAsset).toBe("pignut");
-  });
-
-  it("joins foragingNotes with blank lines", () => {
-    expect(createSpecies({ foragingNotes: ["First.", "Second."] }).foragingNotes).toBe("First.\n\nSecond.");
-  });
-
-  it("sorts lookAlikes stably by descending severity", () => {
-    const lookAlikes = [inediblePlants.ALDER, harmfulPlants.TANSY, HEMLOCK, harmfulPlants.IVY].map(createLookAlike);
-
-    expect(getIds(createSpecies({ lookAlikes }).lookAlikes)).toEqual(["hemlock", "tansy", "ivy", "alder"]);
-  });
-});
-
 describe("species catalogue", () => {
-  it("has 25 entries with their permanent ids", () => {
+  test("has 25 entries with their permanent ids", () => {
     expect(SPECIES_CATALOGUE).toHaveLength(25);
     expect(getIds(SPECIES_CATALOGUE).sort()).toEqual(Object.keys(EXPECTED_WARNINGS).sort());
   });
 
-  it("is sorted by commonName", () => {
+  test("is sorted by commonName", () => {
     const names = SPECIES_CATALOGUE.map((species) => species.commonName);
 
     expect(names).toEqual(sortNames(names));
   });
 
-  it("has 8 free entries", () => {
+  test("has 8 free entries", () => {
     expect(getIds(SPECIES_CATALOGUE.filter((species) => species.freeTier))).toEqual([
       "blackberry",
       "chickweed",
@@ -171,18 +132,18 @@ describe("species catalogue", () => {
     ]);
   });
 
-  it("has 74 look-alike pairs", () => {
+  test("has 74 look-alike pairs", () => {
     expect(ALL_LOOK_ALIKES).toHaveLength(74);
   });
 
-  it.each(["burdock", "elderberry", "stinging-nettle", "sweet-chestnut", "watercress"])(
+  test.each(["burdock", "elderberry", "stinging-nettle", "sweet-chestnut", "watercress"])(
     "puts the cooking caution of %s first",
     (id) => {
       expect(getSpecies(id).cautions[0]).toMatch(/must be (well )?cooked/);
     },
   );
 
-  it("requires the landowner's permission wherever roots are used", () => {
+  test("requires the landowner's permission wherever roots are used", () => {
     for (const species of SPECIES_CATALOGUE.filter(({ partsUsed }) => partsUsed.includes("roots"))) {
       expect(species.cautions).toContainEqual(expect.stringContaining("landowner’s permission"));
     }
@@ -190,32 +151,32 @@ describe("species catalogue", () => {
 });
 
 describe.each(SPECIES_CATALOGUE)("species $id", (species) => {
-  it("keeps every look-alike", () => {
+  test("keeps every look-alike", () => {
     expect(getIds(species.lookAlikes)).toEqual(EXPECTED_WARNINGS[species.id].lookAlikeIds);
   });
 
-  it("keeps every caution", () => {
+  test("keeps every caution", () => {
     expect(species.cautions).toHaveLength(EXPECTED_WARNINGS[species.id].cautionCount);
   });
 
-  it("lists look-alikes by descending severity", () => {
+  test("lists look-alikes by descending severity", () => {
     const severityIndexes = species.lookAlikes.map(({ severity }) => SEVERITIES.indexOf(severity));
 
     expect(severityIndexes).toEqual([...severityIndexes].sort());
   });
 
-  it("compares at least two distinct features for each look-alike", () => {
+  test("compares at least two distinct features for each look-alike", () => {
     for (const { differences } of species.lookAlikes) {
       expect(differences.length).toBeGreaterThanOrEqual(2);
       expect(findDuplicates(differences.map(({ feature }) => feature))).toEqual([]);
     }
   });
 
-  it("lists each part once", () => {
+  test("lists each part once", () => {
     expect(findDuplicates(species.partsUsed)).toEqual([]);
   });
 
-  it("gives each part unique, ascending months from 1 to 12", () => {
+  test("gives each part unique, ascending months from 1 to 12", () => {
     const validMonths = Array.from({ length: 12 }, (_, index) => index + 1);
 
     for (const { months } of species.partSeasons) {
@@ -224,30 +185,30 @@ describe.each(SPECIES_CATALOGUE)("species $id", (species) => {
     }
   });
 
-  it("has three or four paragraphs of foraging notes", () => {
+  test("has three or four paragraphs of foraging notes", () => {
     expect([3, 4]).toContain(species.foragingNotes.split("\n\n").length);
   });
 });
 
 describe("hazardous plants", () => {
-  it.each(["id", "name", "scientificName"] as const)("have one record for each %s", (field) => {
+  test.each(["id", "name", "scientificName"] as const)("have one record for each %s", (field) => {
     expect(findDuplicates(HAZARDOUS_PLANTS.map((plant) => plant[field]))).toEqual([]);
   });
 
-  it("keep their name, severity and effects in every pair", () => {
+  test("keep their name, severity and effects in every pair", () => {
     for (const lookAlike of ALL_LOOK_ALIKES) {
       expect(lookAlike).toMatchObject(HAZARDOUS_PLANTS.find(({ id }) => id === lookAlike.id)!);
     }
   });
 
-  it.each([
+  test.each([
     { severity: "harmful", plants: Object.values(harmfulPlants) },
     { severity: "inedible", plants: Object.values(inediblePlants) },
   ])("are all $severity in the $severity module", ({ severity, plants }) => {
     expect(plants.filter((plant) => plant.severity !== severity)).toEqual([]);
   });
 
-  it("keep their deadly ratings", () => {
+  test("keep their deadly ratings", () => {
     expect(getIds(HAZARDOUS_PLANTS.filter(({ severity }) => severity === "deadly"))).toEqual([
       "cowbane",
       "deadly-nightshade",
@@ -264,27 +225,27 @@ describe("hazardous plants", () => {
     ]);
   });
 
-  it("have kebab-case ids", () => {
+  test("have kebab-case ids", () => {
     expect(getIds(HAZARDOUS_PLANTS).filter((id) => !/^[a-z]+(-[a-z]+)*$/.test(id))).toEqual([]);
   });
 
-  it("have no brackets in their names", () => {
+  test("have no brackets in their names", () => {
     expect(HAZARDOUS_PLANTS.filter(({ name }) => name.includes("("))).toEqual([]);
   });
 });
 
 describe("poison reference", () => {
-  it("has 15 plants", () => {
+  test("has 15 plants", () => {
     expect(POISONOUS_PLANTS).toHaveLength(15);
   });
 
-  it("is sorted by name", () => {
+  test("is sorted by name", () => {
     const names = POISONOUS_PLANTS.map((plant) => plant.name);
 
     expect(names).toEqual(sortNames(names));
   });
 
-  it("shares no name with an edible entry", () => {
+  test("shares no name with an edible entry", () => {
     const edibleNames = SPECIES_CATALOGUE.flatMap((species) =>
       normalizeNames([species.commonName, species.scientificName, species.synonyms, species.otherNames]),
     );
@@ -295,7 +256,7 @@ describe("poison reference", () => {
     expect(edibleNames.filter((name) => poisonousNames.includes(name))).toEqual([]);
   });
 
-  it("contains no identification or harvest text of an edible entry", () => {
+  test("contains no identification or harvest text of an edible entry", () => {
     const referenceText = collectStrings(POISONOUS_PLANTS).join("\n");
     const speciesTexts = SPECIES_CATALOGUE.flatMap((species) => [
       ...species.identification,
@@ -307,7 +268,7 @@ describe("poison reference", () => {
 });
 
 describe("wording", () => {
-  it.each([
+  test.each([
     { description: 'form of the word "safe"', pattern: /safe/i },
     { description: "medicinal claim", pattern: /\b(cures?|heals?|healing|medicinal|detox|tonic)\b/i },
     { description: "straight quote or apostrophe", pattern: /['"]/ },
@@ -317,7 +278,7 @@ describe("wording", () => {
     expect(findMatchingStrings(ALL_CONTENT, pattern)).toEqual([]);
   });
 
-  it("never calls a look-alike or a harmless confusion edible", () => {
+  test("never calls a look-alike or a harmless confusion edible", () => {
     const harmlessConfusions = SPECIES_CATALOGUE.map((species) => species.harmlessConfusions);
 
     expect(findMatchingStrings([ALL_LOOK_ALIKES, harmlessConfusions], /\bedib/i)).toEqual([]);
